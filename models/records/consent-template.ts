@@ -1,0 +1,6 @@
+import { defineRecordData, longText, requireText, shortText } from './fields';
+
+export const consentTemplateSchema = defineRecordData({
+  title: requireText(shortText),
+  body: requireText(longText),
+});
