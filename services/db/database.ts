@@ -1,0 +1,84 @@
+import { createTaskQueue } from '~/services/task-queue';
+
+import { MIGRATIONS } from './migrations';
+
+export type SqlValue = string | number | null;
+
+export interface SqlReader {
+  query<Row>(sql: string, parameters?: SqlValue[]): Promise<Row[]>;
+}
+
+export interface SqlExecutor extends SqlReader {
+  execute(sql: string, parameters?: SqlValue[]): Promise<void>;
+}
+
+export interface SqlConnection extends SqlExecutor {
+  executeScript(sql: string): Promise<void>;
+  close(): Promise<void>;
+}
+
+export interface DatabaseDriver {
+  openConnection(fileName: string): Promise<SqlConnection>;
+  deleteDatabase(fileName: string): Promise<void>;
+}
+
+/** One SQLite connection behind a queue, so that no statement runs inside another caller's transaction. */
+export interface Database extends SqlExecutor {
+  /** `task` must use only its `transaction` argument: a call on the database itself would deadlock. */
+  runTransaction<Result>(task: (transaction: SqlExecutor) => Promise<Result>): Promise<Result>;
+  close(): Promise<void>;
+}
+
+async function runTransaction<Result>(
+  connection: SqlConnection,
+  task: () => Promise<Result>,
+): Promise<Result> {
+  await connection.executeScript('BEGIN IMMEDIATE');
+  try {
+    const result = await task();
+    await connection.executeScript('COMMIT');
+    return result;
+  } catch (error) {
+    // After SQLITE_FULL, SQLite has already rolled back and ROLLBACK fails. The original error is the cause.
+    await connection.executeScript('ROLLBACK').catch(() => undefined);
+    throw error;
+  }
+}
+
+async function applyMigrations(connection: SqlConnection): Promise<void> {
+  const [row] = await connection.query<{ user_version: number }>('PRAGMA user_version');
+  const schemaVersion = row?.user_version ?? 0;
+  if (schemaVersion > MIGRATIONS.length) {
+    throw new Error(
+      `Database schema version ${schemaVersion} is newer than supported version ${MIGRATIONS.length}`,
+    );
+  }
+  for (const [index, migration] of MIGRATIONS.entries()) {
+    if (index < schemaVersion) continue;
+    await runTransaction(connection, () =>
+      connection.executeScript(`${migration}; PRAGMA user_version = ${index + 1}`),
+    );
+  }
+}
+
+export async function openDatabase(driver: DatabaseDriver, fileName: string): Promise<Database> {
+  const connection = await driver.openConnection(fileName);
+  try {
+    // FULL makes a commit survive a power loss. secure_delete overwrites the content of purged records.
+    await connection.executeScript(
+      'PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA secure_delete = ON',
+    );
+    await applyMigrations(connection);
+  } catch (error) {
+    await connection.close();
+    throw error;
+  }
+
+  const enqueueTask = createTaskQueue();
+  return {
+    query: (sql, parameters) => enqueueTask(() => connection.query(sql, parameters)),
+    execute: (sql, parameters) => enqueueTask(() => connection.execute(sql, parameters)),
+    runTransaction: (task) => enqueueTask(() => runTransaction(connection, () => task(connection))),
+    close: () => enqueueTask(() => connection.close()),
+  };
+}

@@ -1,0 +1,45 @@
+import type { UploadState } from '~/models/media';
+import { hasErrorCode } from '~/services/api/api-error';
+
+import type { MediaReference } from './pending-work';
+import type { SyncContext } from './sync-context';
+
+/** Uploads one file. A refusal is stored with its reason; any other failure is thrown, and retried by the next sync. */
+export async function uploadFile(
+  { api, database, media }: SyncContext,
+  { id, kind }: MediaReference,
+): Promise<void> {
+  const setUploadState = (state: UploadState, refusalReason: string | null = null) =>
+    database.execute('UPDATE media SET upload_state = ?, refusal_reason = ? WHERE id = ?', [
+      state,
+      refusalReason,
+      id,
+    ]);
+
+  const bytes = await media.readMedia(id);
+  if (!bytes) return setUploadState('failed', 'file_missing');
+  try {
+    await api.uploadMedia(id, kind, bytes);
+  } catch (error) {
+    if (hasErrorCode(error, 'too_large', 'unsupported_media', 'media_conflict'))
+      return setUploadState('failed', error.code);
+    await setUploadState('failed');
+    throw error;
+  }
+  await setUploadState('uploaded');
+}
+
+/** Downloads one file. Returns false when the device that created it has not uploaded it yet. */
+export async function downloadFile({ api, media }: SyncContext, reference: MediaReference): Promise<boolean> {
+  try {
+    await media.addMedia({
+      ...reference,
+      bytes: await api.downloadMedia(reference.id),
+      uploadState: 'uploaded',
+    });
+    return true;
+  } catch (error) {
+    if (hasErrorCode(error, 'not_found')) return false;
+    throw error;
+  }
+}
