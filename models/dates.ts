@@ -1,3 +1,4 @@
+import { addDays } from 'date-fns/addDays';
 import { differenceInYears } from 'date-fns/differenceInYears';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
@@ -20,4 +21,13 @@ export function toLocalDate(value: DateString | Instant): Date {
 
 export function calculateAge(birthDate: DateString, now: Date): number {
   return differenceInYears(now, toLocalDate(birthDate));
+}
+
+/** Returns the same local time of day on another day, also across a daylight-saving change. */
+export function moveToDay(time: Date, day: Date): Date {
+  return new Date(day.getFullYear(), day.getMonth(), day.getDate(), time.getHours(), time.getMinutes());
+}
+
+export function addCalendarDays(day: DateString, dayCount: number): DateString {
+  return toDateString(addDays(toLocalDate(day), dayCount));
 }

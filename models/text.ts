@@ -14,7 +14,7 @@ const LETTER_EQUIVALENTS: Record<string, string> = {
 };
 
 /** NUL and unpaired surrogates, which PostgreSQL cannot hold as text. With the u flag, a valid pair does not match. */
-// eslint-disable-next-line no-control-regex
+
 const UNSTORABLE_CHARACTER = /[\u0000\ud800-\udfff]/u;
 
 export function collapseWhitespace(text: string): string {

@@ -36,6 +36,10 @@ export interface FileDirectory {
 export interface FileStorage {
   openDirectory(name: string): FileDirectory;
   deleteDirectory(name: string): Promise<void>;
+  /** Deletes a file that the camera, the picker or the image encoder produced. */
+  deleteTemporaryFile(uri: string): void;
+  /** Deletes exported PDFs, and any camera file that a killed app left behind. */
+  clearTemporaryFiles(): Promise<void>;
 }
 
 /** The device capabilities that storage, sessions and sync need. */

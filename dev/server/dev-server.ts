@@ -1,6 +1,7 @@
 import type { AddressInfo } from 'node:net';
 
 import cors from '@fastify/cors';
+import type { FastifyInstance } from 'fastify';
 
 import { type AppOptions, buildApp } from '~/server/app';
 import type { ServerContext } from '~/server/context';
@@ -16,6 +17,8 @@ interface DevServerOptions extends AppOptions {
   /** Defaults to a free port. */
   port?: number;
   clock?: ServerContext['clock'];
+  /** Adds routes that only the browser preview needs. */
+  registerRoutes?: (app: FastifyInstance) => void;
 }
 
 /** Starts the real API over plain HTTP, with a mail catcher, and with CORS for the browser preview. */
@@ -25,6 +28,7 @@ export async function startDevServer({
   host = '127.0.0.1',
   port = 0,
   clock,
+  registerRoutes,
   ...appOptions
 }: DevServerOptions) {
   const mailCatcher = await startMailCatcher(onMail);
@@ -35,6 +39,7 @@ export async function startDevServer({
   };
   const app = await buildApp(context, appOptions);
   await app.register(cors, { methods: ['GET', 'POST', 'PUT', 'DELETE'], maxAge: 3600 });
+  registerRoutes?.(app);
   await app.listen({ host, port });
 
   return {

@@ -25,6 +25,8 @@ const consentFieldsSchema = defineRecordData({
   clientSignedAt: defaultToNull(instant),
   proSignatureId: defaultToNull(mediaId),
   proSignedAt: defaultToNull(instant),
+  /** The body before its placeholders were filled in, for a new form based on this one. */
+  sourceBody: defaultToBlank(longText),
   // Copied at signing, so that later edits to the client or the profile do not alter a signed form.
   clientName: defaultToBlank(longText),
   guardianName: defaultToBlank(shortText),

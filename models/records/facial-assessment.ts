@@ -45,3 +45,12 @@ export const facialAssessmentSchema = defineRecordData({
   photoIds: defineList(mediaId),
   notes: defaultToBlank(longText),
 });
+
+export interface LesionMark {
+  zone: FaceZone;
+  lesion: Lesion;
+}
+
+export function listZoneLesions(marks: LesionMark[], zone: FaceZone): Lesion[] {
+  return marks.filter((mark) => mark.zone === zone).map((mark) => mark.lesion);
+}

@@ -94,3 +94,22 @@ export const ENTRY_TYPES = [
   'appointment',
 ] as const satisfies RecordType[];
 export type EntryType = (typeof ENTRY_TYPES)[number];
+
+/** The sections of a client's file, in display order. */
+export const SECTION_TYPES = [
+  'client',
+  'medicalHistory',
+  'aestheticProfile',
+  'facialAssessment',
+  'skincareRoutine',
+  'bodyAssessment',
+  'consultation',
+  'progressNote',
+  'consentForm',
+  'appointment',
+] as const satisfies RecordType[];
+export type SectionType = (typeof SECTION_TYPES)[number];
+
+export function filterByType<Type extends RecordType>(records: AppRecord[], type: Type): AppRecord<Type>[] {
+  return records.filter((record) => record.type === type) as AppRecord<Type>[];
+}

@@ -49,3 +49,21 @@ export const medicalHistorySchema = defineRecordData({
   notes: defaultToBlank(longText),
   reviewedAt: defaultToNull(instant),
 });
+
+type MedicalHistory = z.output<typeof medicalHistorySchema>;
+
+/** The questions that can be answered with "none", and the flag that records that answer. */
+export const NONE_FLAGS = {
+  allergies: 'noKnownAllergies',
+  medications: 'noMedications',
+  conditions: 'noKnownConditions',
+} as const;
+export type MedicalQuestion = keyof typeof NONE_FLAGS;
+
+export function isAnswerBlank(history: MedicalHistory, question: MedicalQuestion): boolean {
+  return history[question].length === 0 && (question !== 'conditions' || history.otherConditions === '');
+}
+
+export function isAnsweredNone(history: MedicalHistory, question: MedicalQuestion): boolean {
+  return history[NONE_FLAGS[question]] && isAnswerBlank(history, question);
+}

@@ -11,9 +11,10 @@ import { HttpError } from '../http-error';
 
 const MAX_IMAGE_PIXELS = 25_000_000;
 
-// Uploads reach no decoder but these two.
-sharp.block({ operation: ['VipsForeignLoad'] });
-sharp.unblock({ operation: ['VipsForeignLoadJpeg', 'VipsForeignLoadPng'] });
+/** Checked first, so that an upload reaches no decoder but these two. */
+const FILE_SIGNATURES: Record<string, RegExp> = { 'image/jpeg': /^ffd8ff/, 'image/png': /^89504e470d0a1a0a/ };
+const SIGNATURE_BYTES = 8;
+
 sharp.cache(false);
 
 export function assertMediaSize(byteCount: number): void {
@@ -36,10 +37,12 @@ async function isDecodableAs(path: string, contentType: string): Promise<boolean
 export async function receiveImage(body: Readable, path: string, contentType: string) {
   const hash = createHash('sha256');
   let byteCount = 0;
+  let headerHex = '';
 
   async function* readChunks() {
     // The request stays open after a failure, so that the error reply can be sent.
     for await (const chunk of body.iterator({ destroyOnReturn: false }) as AsyncIterable<Buffer>) {
+      if (byteCount < SIGNATURE_BYTES) headerHex += chunk.toString('hex', 0, SIGNATURE_BYTES);
       byteCount += chunk.length;
       assertMediaSize(byteCount);
       hash.update(chunk);
@@ -48,7 +51,7 @@ export async function receiveImage(body: Readable, path: string, contentType: st
   }
 
   await pipeline(readChunks, createWriteStream(path, { mode: 0o600, flush: true }));
-  if (!(await isDecodableAs(path, contentType))) {
+  if (!FILE_SIGNATURES[contentType]?.test(headerHex) || !(await isDecodableAs(path, contentType))) {
     throw new HttpError(
       'unsupported_media',
       `The body is not a valid ${contentType} of at most ${MAX_IMAGE_PIXELS} pixels`,

@@ -2,11 +2,12 @@ import type { Professional } from '~/models/auth';
 import type { Instant } from '~/models/dates';
 import type { AccountApi } from '~/services/api/account-api';
 import type { Billing } from '~/services/billing';
+import { type Handover, openHandover } from '~/services/consent/handover';
 import { type Database, openDatabase } from '~/services/db/database';
 import { type ChangeEvent, createRecordWriter, type RecordWriter } from '~/services/db/record-writer';
 import { createEmitter, type Emitter } from '~/services/emitter';
 import { createMediaStore, type MediaStore } from '~/services/media/media-store';
-import type { Platform } from '~/services/platform';
+import type { Clock, Platform } from '~/services/platform';
 import { createSyncService, type SyncService } from '~/services/sync/sync-service';
 
 import { createEntitlementMonitor, type EntitlementMonitor } from './entitlement-monitor';
@@ -18,11 +19,14 @@ export interface Account {
   professional: Professional;
   api: AccountApi;
   database: Database;
+  /** The server's time as this device estimates it. */
+  clock: Clock;
   writer: RecordWriter;
   media: MediaStore;
   changes: Emitter<ChangeEvent>;
   sync: SyncService;
   entitlement: EntitlementMonitor;
+  handover: Handover;
   close(): Promise<void>;
 }
 
@@ -64,6 +68,7 @@ export async function openAccount(platform: Platform, options: AccountOptions): 
       return response.professional.trialEndsAt;
     },
   });
+  const handover = await openHandover(database);
   const changes = createEmitter<ChangeEvent>();
   const writer = createRecordWriter({ database, clock, changes, canEdit: entitlement.canEdit });
   const media = createMediaStore(database, platform.files.openDirectory(names.mediaDirectory));
@@ -73,18 +78,21 @@ export async function openAccount(platform: Platform, options: AccountOptions): 
   changes.subscribe(
     ({ previousMediaIds }) => void media.deleteUnreferenced(previousMediaIds).catch(() => undefined),
   );
-  const garbageCollection = media.collectGarbage().catch(() => undefined);
+  const garbageCollection = Promise.allSettled([
+    media.collectGarbage(),
+    platform.files.clearTemporaryFiles(),
+  ]);
   const stopEntitlementChecks = entitlement.start();
   sync.start();
 
   async function close(): Promise<void> {
     stopEntitlementChecks();
     api.abortRequests();
-    await Promise.all([sync.stop(), garbageCollection]);
+    await Promise.allSettled([sync.stop(), garbageCollection, platform.files.clearTemporaryFiles()]);
     await database.close();
   }
 
-  return { professional, api, database, writer, media, changes, sync, entitlement, close };
+  return { professional, api, database, clock, writer, media, changes, sync, entitlement, handover, close };
 }
 
 /** Deletes a closed account's data from this device. */

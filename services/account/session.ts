@@ -109,6 +109,12 @@ export function createSession(
     requestResetCode: authApi.requestResetCode,
     resetPassword: async (request: ResetConfirmRequest) => startSession(await authApi.confirmReset(request)),
 
+    /** Leaves the Trial screen that a new account lands on. */
+    finishIntroduction: () =>
+      state.setState((current) =>
+        current.status === 'signedIn' ? { ...current, isNewAccount: false } : current,
+      ),
+
     async signOut(): Promise<void> {
       const refreshToken = getOpenAccount()?.api.getRefreshToken();
       await endSession();

@@ -45,8 +45,11 @@ export async function findDraft(reader: SqlReader, key: DraftKey): Promise<Draft
   return draft ?? null;
 }
 
+/** Omits the draft of a record that another device has deleted or signed, because it cannot be resumed. */
 export function listClientDrafts(reader: SqlReader, clientId: string): Promise<Draft[]> {
-  return selectDrafts(reader, 'client_id = ?', clientId);
+  const isRecordClosed = `EXISTS (SELECT 1 FROM records WHERE id = record_id AND records.type = drafts.type
+    AND (deleted_at IS NOT NULL OR data ->> 'clientSignatureId' IS NOT NULL))`;
+  return selectDrafts(reader, `client_id = ? AND NOT ${isRecordClosed}`, clientId);
 }
 
 export function saveDraft(executor: SqlExecutor, draft: Draft): Promise<void> {

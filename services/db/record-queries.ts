@@ -40,3 +40,13 @@ export function listClientRecords<Type extends RecordType>(
     [clientId, type, limit],
   );
 }
+
+/** Lists the records with unresolved conflicts: a client's, or the account's own when `clientId` is null. */
+export function listConflictedRecords(reader: SqlReader, clientId: string | null): Promise<AppRecord[]> {
+  // Quotes inside JSON strings are escaped, so only a non-empty list can contain this text.
+  return selectRecords(
+    reader,
+    `WHERE client_id IS ? AND deleted_at IS NULL AND instr(data, '"conflicts":[{')`,
+    [clientId],
+  );
+}

@@ -1,7 +1,7 @@
 import { buildClientSearchKey, buildClientSortKey } from '~/models/client-search';
 import type { JsonObject } from '~/models/json';
 import { getMediaIds } from '~/models/media';
-import type { AppRecord, RecordType } from '~/models/records';
+import type { AppRecord, RecordData, RecordType } from '~/models/records';
 import { getBlankData } from '~/models/records/blank-data';
 import { getEntryDate } from '~/models/records/entry-date';
 import { foldText } from '~/models/text';
@@ -20,6 +20,11 @@ export interface RecordRow {
   deleted_at: string | null;
 }
 
+/** A field that was added after the row was written reads as blank. */
+export function parseRecordData<Type extends RecordType>(type: Type, json: string): RecordData<Type> {
+  return { ...getBlankData(type), ...(JSON.parse(json) as RecordData<Type>) };
+}
+
 export function parseRecordRow<Type extends RecordType>(row: RecordRow): AppRecord<Type> {
   return {
     type: row.type,
@@ -27,8 +32,7 @@ export function parseRecordRow<Type extends RecordType>(row: RecordRow): AppReco
     clientId: row.client_id,
     updatedAt: row.updated_at,
     deletedAt: row.deleted_at,
-    // A field added after the row was written reads as blank.
-    data: { ...getBlankData(row.type), ...(JSON.parse(row.data) as JsonObject) },
+    data: parseRecordData(row.type, row.data),
   } as AppRecord<Type>;
 }
 

@@ -30,9 +30,9 @@ export interface SaveRequest<Type extends RecordType> extends RecordKey<Type> {
   draftKey?: DraftKey;
 }
 
-/** Emitted after a transaction that changed records or media has committed. */
+/** Emitted after a change to records or drafts has been committed. */
 export interface ChangeEvent {
-  origin: 'local' | 'remote';
+  origin: 'local' | 'remote' | 'draft';
   /** Files that the changed records referred to before, and that may now be unreferenced. */
   previousMediaIds: string[];
 }

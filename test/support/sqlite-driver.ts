@@ -5,6 +5,13 @@ import Sqlite from 'better-sqlite3';
 
 import type { DatabaseDriver, SqlValue } from '~/services/db/database';
 
+/** better-sqlite3 binds numbered parameters, such as ?1, by name. */
+function toBindings(sql: string, parameters: SqlValue[]) {
+  return sql.includes('?1')
+    ? Object.fromEntries(parameters.map((value, index) => [index + 1, value]))
+    : parameters;
+}
+
 /** Real SQLite for Node. Databases are files in `directory`, or in memory when it is omitted. */
 export function createSqliteDriver(directory?: string): DatabaseDriver {
   return {
@@ -12,8 +19,8 @@ export function createSqliteDriver(directory?: string): DatabaseDriver {
       const sqlite = new Sqlite(directory ? join(directory, fileName) : ':memory:');
       return {
         query: async <Row>(sql: string, parameters: SqlValue[] = []) =>
-          sqlite.prepare(sql).all(...parameters) as Row[],
-        execute: async (sql, parameters = []) => void sqlite.prepare(sql).run(...parameters),
+          sqlite.prepare(sql).all(toBindings(sql, parameters)) as Row[],
+        execute: async (sql, parameters = []) => void sqlite.prepare(sql).run(toBindings(sql, parameters)),
         executeScript: async (sql) => void sqlite.exec(sql),
         close: async () => void sqlite.close(),
       };

@@ -38,6 +38,8 @@ export function createMemoryFileStorage(): FileStorage {
       };
     },
     deleteDirectory: async (directoryName) => directories.get(directoryName)?.clear(),
+    deleteTemporaryFile: () => undefined,
+    clearTemporaryFiles: async () => undefined,
   };
 }
 

@@ -1,0 +1,4 @@
+import { FirstVisitScreen } from '~/components/file/first-visit';
+import { createClientRoute } from '~/components/shell/route-params';
+
+export default createClientRoute(FirstVisitScreen);

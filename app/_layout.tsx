@@ -1,0 +1,1 @@
+export { RootNavigator as default, CrashScreen as ErrorBoundary } from '~/components/shell/navigators';

@@ -1,0 +1,64 @@
+import { Keyboard } from 'react-native';
+
+import { getClientPath, navigateTo } from '~/components/shell/routes';
+import { QueryPlaceholder } from '~/components/shell/status-screens';
+import { EmptyState } from '~/components/ui/empty-state';
+import { List } from '~/components/ui/list';
+import { Heading } from '~/components/ui/text';
+import { SearchIcon } from '~/lib/icons';
+import { useLocalizer } from '~/lib/localizer-context';
+import { getIndexLetter } from '~/models/client-search';
+import { useClientSearch } from '~/providers/queries';
+
+import { ClientRow } from './client-row';
+import { NoClients } from './no-clients';
+
+function openClientFile(clientId: string): void {
+  Keyboard.dismiss();
+  navigateTo(getClientPath(clientId));
+}
+
+/** The clients that match `query`, by last name, each letter under its heading. */
+export function ClientResults({
+  query,
+  onSelect = openClientFile,
+}: {
+  query: string;
+  onSelect?: (clientId: string) => void;
+}) {
+  const { t } = useLocalizer();
+  const trimmedQuery = query.trim();
+  const search = useClientSearch(trimmedQuery);
+
+  function renderEmptyState() {
+    if (!search.isSuccess || search.isPlaceholderData) return <QueryPlaceholder query={search} />;
+    if (trimmedQuery === '') return <NoClients />;
+    return (
+      <EmptyState
+        icon={SearchIcon}
+        title={t('clients.noMatchTitle')}
+        message={t('clients.noMatchMessage', { query: trimmedQuery })}
+      />
+    );
+  }
+
+  return (
+    <List
+      items={search.data ?? []}
+      getKey={(client) => client.id}
+      scrollResetKey={trimmedQuery}
+      empty={renderEmptyState()}
+      onEndReached={() => search.hasNextPage && void search.fetchNextPage({ cancelRefetch: false })}
+      renderItem={(client, previous) => (
+        <>
+          {(!previous || getIndexLetter(previous) !== getIndexLetter(client)) && (
+            <Heading variant="smallLabel" color="primary" className="pt-3">
+              {getIndexLetter(client)}
+            </Heading>
+          )}
+          <ClientRow client={client} onSelect={onSelect} />
+        </>
+      )}
+    />
+  );
+}

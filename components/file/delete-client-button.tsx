@@ -1,0 +1,41 @@
+import { router } from 'expo-router';
+
+import { useAction } from '~/components/shell/use-action';
+import { Button } from '~/components/ui/button';
+import { requestConfirmation } from '~/components/ui/confirm-dialog';
+import { showToast } from '~/components/ui/toast';
+import { TrashIcon } from '~/lib/icons';
+import { useLocalizer } from '~/lib/localizer-context';
+import type { AppRecord } from '~/models/records';
+import { getFullName } from '~/models/records/client';
+import { RETENTION_DAYS } from '~/models/retention';
+import { useAccount } from '~/providers/account';
+
+export function DeleteClientButton({ client }: { client: AppRecord<'client'> }) {
+  const { t } = useLocalizer();
+  const { writer } = useAccount();
+  const { runAction } = useAction();
+  const name = getFullName(client.data);
+
+  async function deleteClient(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('file.deleteTitle', { name }),
+      message: t('file.deleteMessage', { days: RETENTION_DAYS }),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await writer.deleteRecord(client);
+    router.dismissTo('/');
+    showToast(t('file.deleted', { name }));
+  }
+
+  return (
+    <Button
+      variant="dangerLink"
+      icon={TrashIcon}
+      label={t('file.delete')}
+      onPress={() => runAction(deleteClient)}
+    />
+  );
+}

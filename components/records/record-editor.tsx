@@ -1,0 +1,130 @@
+import { type ReactNode, useRef, useState } from 'react';
+import { type FieldValues, FormProvider, useForm } from 'react-hook-form';
+import { Keyboard, View } from 'react-native';
+
+import { FormScreen } from '~/components/form/form-screen';
+import { createResolver } from '~/components/form/resolver';
+import { useAction } from '~/components/shell/use-action';
+import { Button } from '~/components/ui/button';
+import { Notice } from '~/components/ui/notice';
+import { navigateBack } from '~/components/ui/screen';
+import { showToast } from '~/components/ui/toast';
+import { useLocalizer } from '~/lib/localizer-context';
+import { type JsonObject, listChangedFields, pickFields } from '~/models/json';
+import type { RecordData, RecordType } from '~/models/records';
+import { getBlankData } from '~/models/records/blank-data';
+import { validateRecordData, type ValidationIssue, type ValidationResult } from '~/models/records/validation';
+import { useAccount } from '~/providers/account';
+import { createTaskQueue } from '~/services/task-queue';
+
+import { DraftLine } from './draft-line';
+import { PendingWorkContext, useFormSubject } from './form-context';
+import { useDraft } from './use-draft';
+
+/** Lets a flow with several steps reuse a form. */
+export interface FormFlowProps {
+  header?: ReactNode;
+  submitLabel?: string;
+  secondaryAction?: ReactNode;
+  /** Defaults to going back. */
+  onSaved?: (recordId: string) => void;
+}
+
+export interface RecordEditorProps<Type extends RecordType> extends FormFlowProps {
+  type: Type;
+  title: string;
+  /** The values of a record that does not exist yet. */
+  defaults?: Partial<RecordData<Type>>;
+  /** Values that she has just chosen on another screen. They override a resumed draft. */
+  presets?: Partial<RecordData<Type>>;
+  /** Checks that need more than the record itself. */
+  findIssues?: (data: RecordData<Type>) => ValidationIssue[];
+  getChangesOnSave?: () => Partial<RecordData<Type>>;
+  /** Stays in view above the Save button. */
+  footerNotice?: ReactNode;
+  children: ReactNode;
+}
+
+export function RecordEditor<Type extends RecordType>(props: RecordEditorProps<Type>) {
+  const { type, title, defaults, presets, onSaved = navigateBack } = props;
+  const localizer = useLocalizer();
+  const { t, today } = localizer;
+  const { writer } = useAccount();
+  const subject = useFormSubject();
+  const { id, draftKey, record } = subject;
+
+  const [storedValues] = useState<JsonObject>(
+    () => record?.data ?? { ...getBlankData(type), ...defaults, ...presets },
+  );
+  const [resumedDraft, setResumedDraft] = useState(subject.draft);
+  const [enqueueWork] = useState(createTaskQueue);
+  const isSaved = useRef(false);
+  const baseline = { ...storedValues, ...resumedDraft?.original };
+
+  function validateValues(values: FieldValues): ValidationResult<FieldValues> {
+    const result = validateRecordData(type, values, today);
+    const issues = result.success ? (props.findIssues?.(result.data) ?? []) : result.issues;
+    return issues.length > 0 ? { success: false, issues } : result;
+  }
+
+  const form = useForm<FieldValues>({
+    defaultValues: { ...storedValues, ...subject.draft?.changes, ...presets },
+    resolver: createResolver(validateValues, localizer),
+    shouldFocusError: false,
+  });
+  const draft = useDraft(form, subject, baseline);
+  const { runAction, errorMessage } = useAction({ hasInlineError: true });
+  // The work can outlast the form, as when she goes back while a photo is being encoded.
+  const runFieldWork = (task: () => Promise<void>) =>
+    enqueueWork(() => task().then(draft.storeCurrentValues));
+
+  async function saveValues(values: FieldValues): Promise<void> {
+    Keyboard.dismiss();
+    await draft.flushDraft();
+    const nextValues = { ...values, ...props.getChangesOnSave?.() };
+    const original = record ? baseline : { ...getBlankData(type) };
+    const changedFields = listChangedFields(original, nextValues);
+    await writer.saveRecord<RecordType>({
+      type,
+      id,
+      clientId: type === 'client' ? id : draftKey.clientId,
+      changes: pickFields(nextValues, changedFields),
+      original: pickFields(original, changedFields),
+      draftKey,
+    });
+    isSaved.current = true;
+    onSaved(id);
+    showToast(t('common.saved'));
+  }
+
+  function submitForm(): void {
+    if (!isSaved.current) void runAction(() => enqueueWork(() => form.handleSubmit(saveValues)()));
+  }
+
+  function discardDraft(): void {
+    form.reset(storedValues);
+    setResumedDraft(null);
+    draft.deleteDraft();
+  }
+
+  const footer = (
+    <>
+      {props.footerNotice}
+      {errorMessage !== null && <Notice tone="alert" title={t('form.saveFailed')} message={errorMessage} />}
+      <View className="flex-row gap-2">
+        {props.secondaryAction}
+        <Button label={props.submitLabel ?? t('common.save')} onPress={submitForm} className="flex-1" />
+      </View>
+    </>
+  );
+
+  return (
+    <FormProvider {...form}>
+      <FormScreen title={title} footer={footer}>
+        {props.header}
+        <DraftLine status={draft.status} resumedAt={resumedDraft?.updatedAt} onDiscard={discardDraft} />
+        <PendingWorkContext value={runFieldWork}>{props.children}</PendingWorkContext>
+      </FormScreen>
+    </FormProvider>
+  );
+}

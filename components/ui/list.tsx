@@ -1,0 +1,54 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { View } from 'react-native';
+
+import { CONTENT_COLUMN } from '~/lib/theme';
+
+interface ListProps<Item> {
+  items: Item[];
+  getKey: (item: Item) => string;
+  /** `previousItem` lets a row start a section. */
+  renderItem: (item: Item, previousItem: Item | undefined) => ReactElement;
+  header?: ReactNode;
+  empty?: ReactNode;
+  onEndReached?: () => void;
+  /** The list returns to its top when this changes. */
+  scrollResetKey?: string;
+}
+
+/** A recycling list in the screen's content column. */
+export function List<Item>({
+  items,
+  getKey,
+  renderItem,
+  header,
+  empty,
+  onEndReached,
+  scrollResetKey,
+}: ListProps<Item>) {
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useEffect(() => listRef.current?.scrollToTop(), [scrollResetKey]);
+
+  return (
+    <FlashList
+      ref={listRef}
+      tabIndex={0}
+      data={items}
+      keyExtractor={getKey}
+      renderItem={({ item, index }) => (
+        <View style={CONTENT_COLUMN}>{renderItem(item, items[index - 1])}</View>
+      )}
+      ListHeaderComponent={<View style={CONTENT_COLUMN}>{header}</View>}
+      ListFooterComponent={
+        <View className="pb-6" style={CONTENT_COLUMN}>
+          {items.length === 0 && empty}
+        </View>
+      }
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      onEndReached={onEndReached}
+      onEndReachedThreshold={2}
+    />
+  );
+}

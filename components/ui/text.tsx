@@ -1,0 +1,49 @@
+import { useContext } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import { TextScaleContext } from '~/lib/text-size';
+import { type ColorName, colors, fonts } from '~/lib/theme';
+
+const TEXT_VARIANTS = {
+  figure: { fontFamily: fonts.display, fontSize: 44, lineHeight: 52 },
+  display: { fontFamily: fonts.display, fontSize: 26, lineHeight: 32 },
+  title: { fontFamily: fonts.display, fontSize: 22, lineHeight: 28 },
+  heading: { fontFamily: fonts.semibold, fontSize: 18, lineHeight: 24 },
+  label: { fontFamily: fonts.semibold, fontSize: 16, lineHeight: 22 },
+  body: { fontFamily: fonts.regular, fontSize: 16, lineHeight: 23 },
+  smallLabel: { fontFamily: fonts.semibold, fontSize: 14, lineHeight: 20 },
+  small: { fontFamily: fonts.regular, fontSize: 14, lineHeight: 20 },
+};
+
+/** The system's text size and the app's multiply, up to this total. */
+const MAX_TOTAL_SCALE = 2;
+
+type TextVariant = keyof typeof TEXT_VARIANTS;
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  /** Defaults to the muted colour for `small`, and to the foreground colour otherwise. */
+  color?: ColorName;
+}
+
+/** Returns the props that size a native text or text input. */
+export function useTypography(variant: TextVariant, color: ColorName) {
+  const scale = useContext(TextScaleContext);
+  const { fontFamily, fontSize, lineHeight } = TEXT_VARIANTS[variant];
+  return {
+    maxFontSizeMultiplier: MAX_TOTAL_SCALE / scale,
+    style: { fontFamily, fontSize: fontSize * scale, lineHeight: lineHeight * scale, color: colors[color] },
+  };
+}
+
+export function Text({
+  variant = 'body',
+  color = variant === 'small' ? 'muted-foreground' : 'foreground',
+  ...props
+}: TextProps) {
+  return <NativeText {...useTypography(variant, color)} {...props} />;
+}
+
+export function Heading(props: TextProps) {
+  return <Text role="heading" variant="heading" {...props} />;
+}

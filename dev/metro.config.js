@@ -1,0 +1,3 @@
+const { dirname } = require('node:path');
+
+module.exports = { ...require('../metro.shared')(__dirname), watchFolders: [dirname(__dirname)] };

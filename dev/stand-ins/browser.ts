@@ -1,0 +1,29 @@
+import type { DeviceAdapters } from '~/services/dependencies';
+import { createImageEncoder } from '~/services/device/image-encoder';
+
+import { createBrowserDocuments } from './browser-documents';
+import { browserFileStorage } from './browser-files';
+import { BrowserSignaturePad } from './browser-signature-pad';
+
+/** Replaces what only a phone has. SQLite, the camera, the picker and the image encoder stay the real libraries. */
+export function createBrowserStandIns(device: DeviceAdapters, apiUrl: string): DeviceAdapters {
+  return {
+    ...device,
+    secrets: device.preferences,
+    files: browserFileStorage,
+    imageEncoder: createImageEncoder(browserFileStorage),
+    documents: createBrowserDocuments(apiUrl),
+    deviceLock: { confirmOwner: async (prompt) => window.confirm(prompt) },
+    SignaturePad: BrowserSignaturePad,
+    photoSources: {
+      ...device.photoSources,
+      openSystemSettings: async () =>
+        window.alert('In a browser, allow the camera in the site settings of the address bar.'),
+    },
+    readLocale() {
+      // In a browser, expo-localization numbers the weekdays from Monday instead of Sunday.
+      const locale = device.readLocale();
+      return { ...locale, firstWeekday: (locale.firstWeekday + 1) % 7 };
+    },
+  };
+}

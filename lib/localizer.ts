@@ -1,0 +1,116 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { isSameYear } from 'date-fns/isSameYear';
+
+import type { Language } from '~/models/auth';
+import { type DateString, type Instant, toLocalDate } from '~/models/dates';
+
+import { i18n, TRANSLATIONS } from './i18n';
+
+type DateValue = DateString | Instant | Date;
+
+export interface RegionalSettings {
+  regionCode: string | null;
+  uses24HourClock: boolean | null;
+  /** 0 for Sunday. */
+  firstWeekday: number;
+}
+
+/** In January, "12 Dec" can only mean last month. */
+const MAX_DAYS_WITHOUT_YEAR = 150;
+
+const RELATIVE_DAY_KEYS = new Map<number, `common.${'yesterday' | 'today' | 'tomorrow'}`>([
+  [-1, 'common.yesterday'],
+  [0, 'common.today'],
+  [1, 'common.tomorrow'],
+]);
+
+function toDate(value: DateValue): Date {
+  return typeof value === 'string' ? toLocalDate(value) : value;
+}
+
+export function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+/** Joins the parts of a summary line, skipping empty ones. */
+export function joinParts(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+export type Localizer = ReturnType<typeof createLocalizer>;
+
+/** Translates text and formats dates and numbers for one language and region. Relative days count from `today`. */
+export function createLocalizer(language: Language, settings: RegionalSettings, today: DateString) {
+  const t = i18n.getFixedT(language);
+  const locale = settings.regionCode ? `${language}-${settings.regionCode}` : language;
+
+  /** Constructing an Intl format is slow, so each is built on first use. */
+  function defineDateFormat(options: Intl.DateTimeFormatOptions) {
+    let format: Intl.DateTimeFormat | undefined;
+    return (value: DateValue) => (format ??= new Intl.DateTimeFormat(locale, options)).format(toDate(value));
+  }
+
+  const clockOptions: Intl.DateTimeFormatOptions =
+    settings.uses24HourClock === null ? {} : { hourCycle: settings.uses24HourClock ? 'h23' : 'h12' };
+  const numberFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 2 });
+  const formatDayAndMonth = defineDateFormat({ day: 'numeric', month: 'short' });
+  const formatDate = defineDateFormat({ day: 'numeric', month: 'short', year: 'numeric' });
+  const formatWeekdayDate = defineDateFormat({ weekday: 'long', day: 'numeric', month: 'long' });
+  const formatMonthAndYear = defineDateFormat({ month: 'long', year: 'numeric' });
+  const formatTime = defineDateFormat({ hour: 'numeric', minute: '2-digit', ...clockOptions });
+
+  const startOfToday = toLocalDate(today);
+  const countDaysFromToday = (value: DateValue) => differenceInCalendarDays(toDate(value), startOfToday);
+
+  function findRelativeDay(value: DateValue): string | undefined {
+    const key = RELATIVE_DAY_KEYS.get(countDaysFromToday(value));
+    return key && t(key);
+  }
+
+  function formatShortDate(value: DateValue): string {
+    const isYearObvious =
+      isSameYear(toDate(value), startOfToday) || Math.abs(countDaysFromToday(value)) <= MAX_DAYS_WITHOUT_YEAR;
+    return isYearObvious ? formatDayAndMonth(value) : formatDate(value);
+  }
+
+  const formatRelativeDate = (value: DateValue) => findRelativeDay(value) ?? formatShortDate(value);
+  const formatRelativeDateTime = (value: DateValue) => `${formatRelativeDate(value)}, ${formatTime(value)}`;
+
+  return {
+    ...settings,
+    t,
+    language,
+    locale,
+    today,
+    messages: TRANSLATIONS[language],
+    /** "12 Dec 2026" */
+    formatDate,
+    /** "12 Dec", with the year unless it is obvious. */
+    formatShortDate,
+    /** "today" or "12 Dec" */
+    formatRelativeDate,
+    formatTime,
+    formatHour: defineDateFormat({ hour: 'numeric', ...clockOptions }),
+    formatWeekdayInitial: defineDateFormat({ weekday: 'narrow' }),
+    /** "12 Dec 2026, 11:30" */
+    formatDateTime: (value: DateValue) => `${formatDate(value)}, ${formatTime(value)}`,
+    /** "today, 11:30" or "12 Dec, 11:30" */
+    formatRelativeDateTime,
+    /** "tomorrow, 10:00" or "19 Jan" */
+    formatUpcomingDate: (value: DateValue) =>
+      findRelativeDay(value) ? formatRelativeDateTime(value) : formatShortDate(value),
+    /** "Thursday 7 January" */
+    formatLongDate: (value: DateValue) => capitalizeText(formatWeekdayDate(value)),
+    /** "Today" or "Thursday 7 January" */
+    formatDayHeading: (value: DateValue) =>
+      capitalizeText(findRelativeDay(value) ?? formatWeekdayDate(value)),
+    /** "Today, 7 Jan 2027" or "12 Dec 2026" */
+    formatFieldDate: (value: DateValue) =>
+      capitalizeText([findRelativeDay(value), formatDate(value)].filter(Boolean).join(', ')),
+    formatMonth: (value: DateValue) => capitalizeText(formatMonthAndYear(value)),
+    formatNumber: (value: number) => numberFormat.format(value),
+    /** "+1.5" or "−4" */
+    formatChange: (value: number) =>
+      (value === 0 ? '' : value > 0 ? '+' : '−') + numberFormat.format(Math.abs(value)),
+  };
+}

@@ -1,0 +1,15 @@
+const { join } = require('node:path');
+
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+/** Builds the Metro configuration of the release project, or of the dev project in dev/. */
+module.exports = function createMetroConfig(projectDirectory) {
+  const config = getDefaultConfig(projectDirectory);
+  config.resolver.assetExts.push('wasm');
+  return withNativeWind(config, {
+    input: join(__dirname, 'global.css'),
+    disableTypeScriptGeneration: true,
+    inlineRem: 16,
+  });
+};

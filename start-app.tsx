@@ -1,0 +1,21 @@
+import './global.css';
+
+import { registerRootComponent } from 'expo';
+import { ExpoRoot } from 'expo-router';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+
+import { AppProviders } from '~/components/shell/app-providers';
+import type { Dependencies } from '~/services/dependencies';
+
+/** Registers the app. The release entry and the dev entry each call it with their own dependencies. */
+export function startApp(dependencies: Dependencies): void {
+  void preventAutoHideAsync();
+  const routes = require.context('./app');
+  registerRootComponent(function App() {
+    return (
+      <AppProviders dependencies={dependencies}>
+        <ExpoRoot context={routes} />
+      </AppProviders>
+    );
+  });
+}
