@@ -17,7 +17,7 @@ function buildApiUrl(bundleHost: string): string {
 }
 
 const deviceAdapters = createDeviceAdapters();
-const billing = createBillingStandIn(deviceAdapters.preferences);
+const billing = createBillingStandIn(deviceAdapters);
 
 if (Platform.OS === 'web') {
   const apiUrl = buildApiUrl(location.host);

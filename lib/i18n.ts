@@ -20,6 +20,7 @@ void i18n.init({
   resources: { en: { translation: en }, es: { translation: es } },
   lng: 'en',
   initAsync: false,
+  showSupportNotice: false,
   // React and the PDF's markup template escape text themselves.
   interpolation: { escapeValue: false },
 });

@@ -10,6 +10,7 @@ import { useFormSubject, useRecordFields } from '~/components/records/form-conte
 import { RecordForm } from '~/components/records/record-form';
 import { Chip, ChipGroup } from '~/components/ui/chip';
 import { Notice } from '~/components/ui/notice';
+import { Text } from '~/components/ui/text';
 import { useLocalizer } from '~/lib/localizer-context';
 import { APPOINTMENT_TYPES, appointmentSchema, MIN_DURATION_MINUTES } from '~/models/records/appointment';
 import { getFullName } from '~/models/records/client';
@@ -44,17 +45,20 @@ function OverlapWarning() {
   return (
     <Notice
       tone="caution"
-      title={t('appointments.overlap', {
-        name: getFullName(first.client),
-        start: formatTime(first.data.startAt),
-        end: formatTime(getEndTime(first.data)),
-      })}
       message={
         others.length > 0
           ? t('appointments.moreOverlaps', { total: others.length })
           : t('appointments.overlapAllowed')
       }
-    />
+    >
+      <Text variant="smallLabel" color="caution">
+        {t('appointments.overlap', {
+          name: getFullName(first.client),
+          start: formatTime(first.data.startAt),
+          end: formatTime(getEndTime(first.data)),
+        })}
+      </Text>
+    </Notice>
   );
 }
 

@@ -1,6 +1,6 @@
+import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import { useState } from 'react';
-import { useFormState, useWatch } from 'react-hook-form';
+import { useId, useState } from 'react';
 import { View } from 'react-native';
 
 import { TreatmentField } from '~/components/consultations/treatment-field';
@@ -12,79 +12,75 @@ import { getEntryPath } from '~/components/shell/routes';
 import { PlaceholderScreen } from '~/components/shell/status-screens';
 import { Button } from '~/components/ui/button';
 import { ListRow } from '~/components/ui/list-row';
-import { Heading } from '~/components/ui/text';
+import { ScrollScreen } from '~/components/ui/screen';
+import { Heading, Text } from '~/components/ui/text';
 import { FileTextIcon, PencilLineIcon } from '~/lib/icons';
 import { useLocalizer } from '~/lib/localizer-context';
 import { fillPlaceholders, isGuardianMissing, requiresGuardian } from '~/models/consent';
-import type { AppRecord } from '~/models/records';
+import type { AppRecord, RecordData } from '~/models/records';
 import { getFullName } from '~/models/records/client';
+import { useAccount } from '~/providers/account';
 import { useCurrentTime } from '~/providers/current-time';
-import { useProfile, useRecord } from '~/providers/queries';
-import type { Template } from '~/services/consent/templates';
+import { useProfile } from '~/providers/queries';
+import { findDraft } from '~/services/db/drafts';
+import { findRecord } from '~/services/db/record-queries';
 
 import { ConsentSteps } from './consent-steps';
 import { useTemplates } from './use-templates';
 
-function TemplateChooser({ onChoose }: { onChoose: (template: Template | null) => void }) {
+type ConsentText = Partial<Pick<RecordData<'consentForm'>, 'title' | 'body' | 'procedure'>>;
+
+function TemplateChooser({
+  client,
+  onChoose,
+}: {
+  client: AppRecord<'client'>;
+  onChoose: (text: ConsentText) => void;
+}) {
   const { t } = useLocalizer();
   const { data: templates = [] } = useTemplates();
+  const names = { clientName: getFullName(client.data), professionalName: useProfile().name };
   return (
-    <View>
-      <Heading variant="display" className="mb-2">
-        {t('consent.chooseTemplate')}
-      </Heading>
-      {templates.map((template) => (
-        <ListRow
-          key={template.id}
-          icon={FileTextIcon}
-          title={template.title}
-          onPress={() => onChoose(template)}
+    <ScrollScreen
+      title={t('records.consentForm')}
+      footer={
+        <Button
+          variant="secondary"
+          icon={PencilLineIcon}
+          label={t('consent.blankForm')}
+          onPress={() => onChoose({})}
         />
-      ))}
-      <ListRow icon={PencilLineIcon} title={t('consent.blankForm')} onPress={() => onChoose(null)} />
-    </View>
+      }
+    >
+      <ConsentSteps step="write" />
+      <View>
+        <Heading variant="display">{t('consent.chooseTemplate')}</Heading>
+        <Text variant="small" className="mb-2 mt-1">
+          {names.clientName}
+        </Text>
+        {templates.map(({ id, title, body }) => (
+          <ListRow
+            key={id}
+            icon={FileTextIcon}
+            title={title}
+            onPress={() => onChoose({ title, body: fillPlaceholders(body, names) })}
+          />
+        ))}
+      </View>
+    </ScrollScreen>
   );
 }
 
 function ConsentFields({ client }: { client: AppRecord<'client'> }) {
   const { t } = useLocalizer();
-  const profile = useProfile();
   const { form, bindField } = useRecordFields('consentForm');
-  const [title, body, guardianName] = useWatch({
-    control: form.control,
-    name: ['title', 'body', 'guardianName'],
-  });
-  const { isSubmitted } = useFormState({ control: form.control });
-  const isBlank = title === '' && body === '';
-  const [isChoosing, setIsChoosing] = useState(isBlank);
+  const [hadGuardian] = useState(() => form.getValues('guardianName') !== '');
   const isMinor = requiresGuardian(client.data.birthDate, useCurrentTime());
-
-  function applyTemplate(template: Template | null): void {
-    form.setValue('title', template?.title ?? '');
-    form.setValue(
-      'body',
-      fillPlaceholders(template?.body ?? '', {
-        clientName: getFullName(client.data),
-        professionalName: profile.name,
-      }),
-    );
-    setIsChoosing(false);
-  }
-
-  if (isChoosing && !isSubmitted) return <TemplateChooser onChoose={applyTemplate} />;
   return (
     <>
-      {isBlank && !isSubmitted && (
-        <Button
-          variant="secondary"
-          icon={FileTextIcon}
-          label={t('consent.chooseTemplate')}
-          onPress={() => setIsChoosing(true)}
-        />
-      )}
       <TextField {...bindField('title')} />
       <TreatmentField {...bindField('procedure')} clientId={client.id} />
-      {(isMinor || client.data.birthDate === null || guardianName !== '') && (
+      {(isMinor || client.data.birthDate === null || hadGuardian) && (
         <TextField
           {...bindField('guardianName')}
           {...NAME_INPUT_PROPS}
@@ -96,24 +92,36 @@ function ConsentFields({ client }: { client: AppRecord<'client'> }) {
   );
 }
 
-export function ConsentForm({ clientId, recordId = null, params }: EntryFormProps) {
+export function ConsentForm({ clientId, recordId = null, params = {} }: EntryFormProps) {
   const { t } = useLocalizer();
+  const { database } = useAccount();
   const now = useCurrentTime();
-  const clientQuery = useRecord('client', clientId);
-  const sourceQuery = useRecord('consentForm', params?.sourceId ?? '');
-  const client = clientQuery.data;
-  if (!client || !sourceQuery.isSuccess)
-    return <PlaceholderScreen title={t('records.consentForm')} query={client ? sourceQuery : clientQuery} />;
+  const [chosenText, setChosenText] = useState<ConsentText>();
+  const query = useQuery({
+    queryKey: ['consentFormStart', useId()],
+    async queryFn() {
+      const [client, source, draft] = await Promise.all([
+        findRecord(database, { type: 'client', id: clientId }),
+        findRecord(database, { type: 'consentForm', id: params.sourceId ?? '' }),
+        findDraft(database, { type: 'consentForm', clientId, recordId }),
+      ]);
+      return client && { client, source: source?.data, hasDraft: draft !== null };
+    },
+  });
+  if (!query.data) return <PlaceholderScreen title={t('records.consentForm')} query={query} />;
 
-  const source = sourceQuery.data?.data;
+  const { client, source, hasDraft } = query.data;
+  const initialText = source
+    ? { title: source.title, body: source.sourceBody || source.body, procedure: source.procedure }
+    : chosenText;
+  if (recordId === null && !hasDraft && !initialText)
+    return <TemplateChooser client={client} onChoose={setChosenText} />;
   return (
     <RecordForm
       type="consentForm"
       clientId={clientId}
       recordId={recordId}
-      defaults={
-        source && { title: source.title, body: source.sourceBody || source.body, procedure: source.procedure }
-      }
+      defaults={initialText}
       findIssues={(form) =>
         isGuardianMissing(form, client.data, now)
           ? [{ code: 'custom', path: ['guardianName'], message: 'required' }]

@@ -7,7 +7,7 @@ import { EditButton } from '~/components/subscription/edit-buttons';
 import { EmptyState } from '~/components/ui/empty-state';
 import { List } from '~/components/ui/list';
 import { Screen } from '~/components/ui/screen';
-import { Heading } from '~/components/ui/text';
+import { NameHeading } from '~/components/ui/text';
 import { PlusIcon } from '~/lib/icons';
 import { useLocalizer } from '~/lib/localizer-context';
 import { listCourses } from '~/models/courses';
@@ -45,7 +45,7 @@ export function EntryListScreen({ clientId, type }: { clientId: string; type: En
       <List
         items={entries}
         getKey={(entry) => entry.id}
-        header={<Heading variant="title">{getFullName(client.data)}</Heading>}
+        header={<NameHeading name={getFullName(client.data)} />}
         empty={
           <EmptyState
             icon={SECTION_ICONS[type]}

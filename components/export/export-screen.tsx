@@ -8,7 +8,7 @@ import { ListRow } from '~/components/ui/list-row';
 import { Notice } from '~/components/ui/notice';
 import { ProgressBar } from '~/components/ui/progress-bar';
 import { ScrollScreen } from '~/components/ui/screen';
-import { Heading, Text } from '~/components/ui/text';
+import { NameHeading, Text } from '~/components/ui/text';
 import { FileDownIcon, ImageIcon } from '~/lib/icons';
 import { toggleItem } from '~/lib/lists';
 import { useLocalizer } from '~/lib/localizer-context';
@@ -44,7 +44,7 @@ export function ExportScreen({ clientId }: { clientId: string }) {
   return (
     <ScrollScreen title={t('pdf.title')} footer={footer}>
       <View>
-        <Heading variant="display">{getFullName(query.data.data)}</Heading>
+        <NameHeading name={getFullName(query.data.data)} />
         <View className="flex-row flex-wrap items-center justify-between gap-x-3">
           <Text variant="small">{t('pdf.chooseSections')}</Text>
           <Button

@@ -6,7 +6,7 @@ import { ConflictNotices } from '~/components/records/conflict-notices';
 import { useAction } from '~/components/shell/use-action';
 import { Avatar } from '~/components/ui/avatar';
 import { Chip, ChipGroup } from '~/components/ui/chip';
-import { Heading, Text } from '~/components/ui/text';
+import { NameHeading, Text } from '~/components/ui/text';
 import { MailIcon, PhoneIcon } from '~/lib/icons';
 import { joinParts } from '~/lib/localizer';
 import { useLocalizer } from '~/lib/localizer-context';
@@ -62,7 +62,7 @@ export function FileHeader({ file }: { file: ClientFile }) {
       <View className="flex-row items-center gap-3">
         {!isCompact && <Avatar isLarge names={[firstName, lastName]} />}
         <View className="flex-1">
-          <Heading variant="display">{getFullName(file.client.data)}</Heading>
+          <NameHeading name={getFullName(file.client.data)} />
           <Text variant="small">{subtitle}</Text>
         </View>
       </View>

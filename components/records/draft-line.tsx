@@ -37,7 +37,7 @@ export function DraftLine({ status, resumedAt, onDiscard }: DraftLineProps) {
   return (
     <>
       <View className="-mb-3 -mt-2 min-h-11 flex-row items-center justify-between gap-3">
-        <Text variant="small" className="flex-1">
+        <Text variant="small" numberOfLines={1} ellipsizeMode="middle" className="flex-1">
           {joinParts(client && getFullName(client.data), status === 'kept' && t('drafts.kept')) ||
             t('drafts.keptAsYouType')}
         </Text>

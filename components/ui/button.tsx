@@ -68,7 +68,7 @@ export function Button({
       ) : (
         icon && <Icon icon={icon} color={color} />
       )}
-      <Text variant="label" color={color} className="shrink text-center">
+      <Text variant="label" color={color} className={icon ? 'shrink' : 'shrink text-center'}>
         {label}
       </Text>
     </Pressable>

@@ -1,6 +1,6 @@
 import { addMonths } from 'date-fns/addMonths';
 import { startOfMonth } from 'date-fns/startOfMonth';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
 import DateTimePicker from 'react-native-ui-datepicker';
 
@@ -27,9 +27,30 @@ interface CalendarProps {
   onChange: (day: Date) => void;
 }
 
+function MonthGrid({ month, value, maxDate, onChange }: CalendarProps & { month: Date }) {
+  const { language, firstWeekday } = useLocalizer();
+  // The library drops a month that arrives together with a year, so the month follows in a second render.
+  const monthIndex = useDeferredValue(month.getMonth(), -1);
+  return (
+    <DateTimePicker
+      mode="single"
+      hideHeader
+      date={value}
+      month={monthIndex}
+      year={month.getFullYear()}
+      maxDate={maxDate}
+      onChange={({ date }) => date && onChange(new Date(date.valueOf()))}
+      locale={language}
+      firstDayOfWeek={firstWeekday}
+      containerHeight={300}
+      styles={STYLES}
+    />
+  );
+}
+
 /** The header is ours, because the library labels its own only in English. */
 export function Calendar({ value, maxDate, onChange }: CalendarProps) {
-  const { t, language, firstWeekday, formatMonth } = useLocalizer();
+  const { t, formatMonth } = useLocalizer();
   const [month, setMonth] = useState(() => startOfMonth(value));
   const nextMonth = addMonths(month, 1);
   return (
@@ -52,19 +73,12 @@ export function Calendar({ value, maxDate, onChange }: CalendarProps) {
           className="bg-transparent"
         />
       </View>
-      <DateTimePicker
-        key={month.getTime()}
-        mode="single"
-        hideHeader
-        date={value}
-        month={month.getMonth()}
-        year={month.getFullYear()}
+      <MonthGrid
+        key={month.getFullYear()}
+        month={month}
+        value={value}
         maxDate={maxDate}
-        onChange={({ date }) => date && onChange(new Date(date.valueOf()))}
-        locale={language}
-        firstDayOfWeek={firstWeekday}
-        containerHeight={300}
-        styles={STYLES}
+        onChange={onChange}
       />
     </Card>
   );

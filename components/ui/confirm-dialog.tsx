@@ -38,7 +38,7 @@ export function ConfirmDialogHost() {
       <AlertDialog.Portal>
         <AlertDialog.Overlay className="absolute inset-0 items-center justify-center bg-foreground/50 p-5">
           <AlertDialog.Content className="w-full max-w-sm gap-2 rounded-3xl bg-background p-5">
-            <ScrollView className="max-h-72" contentContainerClassName="gap-2">
+            <ScrollView className="max-h-96" contentContainerClassName="gap-2">
               <AlertDialog.Title>
                 <Text variant="title">{question.title}</Text>
               </AlertDialog.Title>

@@ -1,5 +1,7 @@
 import { Pressable, View } from 'react-native';
 
+import { useIsCompact } from '~/lib/text-size';
+
 import { Text } from './text';
 
 export interface Choice<Value> {
@@ -16,6 +18,9 @@ interface PillSwitchProps<Value> {
 }
 
 export function PillSwitch<Value>({ label, choices, value, onChange, isTabList }: PillSwitchProps<Value>) {
+  const [selectedVariant, variant] = useIsCompact()
+    ? (['smallLabel', 'small'] as const)
+    : (['label', 'body'] as const);
   return (
     <View
       role={isTabList ? 'tablist' : 'radiogroup'}
@@ -31,10 +36,10 @@ export function PillSwitch<Value>({ label, choices, value, onChange, isTabList }
               ? { role: 'tab', 'aria-selected': isSelected }
               : { role: 'radio', 'aria-checked': isSelected })}
             onPress={() => onChange(choice.value)}
-            className={`min-h-11 min-w-[30%] grow items-center justify-center rounded-full px-2.5 ${isSelected ? 'bg-primary active:bg-primary-pressed' : 'active:bg-border'}`}
+            className={`min-h-11 min-w-[24%] grow items-center justify-center rounded-full px-1.5 ${isSelected ? 'bg-primary active:bg-primary-pressed' : 'active:bg-border'}`}
           >
             <Text
-              variant={isSelected ? 'label' : 'body'}
+              variant={isSelected ? selectedVariant : variant}
               color={isSelected ? 'background' : 'muted-foreground'}
             >
               {choice.label}

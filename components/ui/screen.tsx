@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ChevronLeftIcon } from '~/lib/icons';
 import { useLocalizer } from '~/lib/localizer-context';
+import { useIsCompact } from '~/lib/text-size';
 import { CONTENT_COLUMN } from '~/lib/theme';
 
 import { IconButton } from './button';
@@ -37,6 +38,7 @@ function BackButton() {
 /** The frame of every screen. Its child fills the space between header and footer, and does its own scrolling. */
 export function Screen({ title, leftAction = <BackButton />, rightAction, footer, children }: ScreenProps) {
   const insets = useSafeAreaInsets();
+  const isCompact = useIsCompact();
   const banner = useContext(ScreenBannerContext);
   return (
     <View
@@ -50,7 +52,12 @@ export function Screen({ title, leftAction = <BackButton />, rightAction, footer
     >
       <View className="flex-row items-center gap-2 py-3" style={CONTENT_COLUMN}>
         <View className="h-12 w-12">{leftAction}</View>
-        <Heading color="primary" className="flex-1 text-center" maxFontSizeMultiplier={1.2}>
+        <Heading
+          variant={isCompact ? 'label' : 'heading'}
+          color="primary"
+          className="flex-1 text-center"
+          maxFontSizeMultiplier={1.2}
+        >
           {title}
         </Heading>
         <View className="h-12 w-12">{rightAction}</View>

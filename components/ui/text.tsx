@@ -8,6 +8,7 @@ const TEXT_VARIANTS = {
   figure: { fontFamily: fonts.display, fontSize: 44, lineHeight: 52 },
   display: { fontFamily: fonts.display, fontSize: 26, lineHeight: 32 },
   title: { fontFamily: fonts.display, fontSize: 22, lineHeight: 28 },
+  smallTitle: { fontFamily: fonts.display, fontSize: 18, lineHeight: 23 },
   heading: { fontFamily: fonts.semibold, fontSize: 18, lineHeight: 24 },
   label: { fontFamily: fonts.semibold, fontSize: 16, lineHeight: 22 },
   body: { fontFamily: fonts.regular, fontSize: 16, lineHeight: 23 },
@@ -32,7 +33,13 @@ export function useTypography(variant: TextVariant, color: ColorName) {
   const { fontFamily, fontSize, lineHeight } = TEXT_VARIANTS[variant];
   return {
     maxFontSizeMultiplier: MAX_TOTAL_SCALE / scale,
-    style: { fontFamily, fontSize: fontSize * scale, lineHeight: lineHeight * scale, color: colors[color] },
+    style: {
+      fontFamily,
+      fontSize: fontSize * scale,
+      lineHeight: lineHeight * scale,
+      color: colors[color],
+      minWidth: 0,
+    },
   };
 }
 
@@ -46,4 +53,11 @@ export function Text({
 
 export function Heading(props: TextProps) {
   return <Text role="heading" variant="heading" {...props} />;
+}
+
+const MAX_DISPLAY_NAME_LENGTH = 30;
+
+/** A person's name as the screen's main heading. A long name is set smaller, so that it stays whole. */
+export function NameHeading({ name }: { name: string }) {
+  return <Heading variant={name.length > MAX_DISPLAY_NAME_LENGTH ? 'smallTitle' : 'display'}>{name}</Heading>;
 }

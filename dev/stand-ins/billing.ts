@@ -1,6 +1,6 @@
 import { TRIAL_DAYS } from '~/models/auth';
 import type { Billing } from '~/services/billing';
-import type { KeyValueStore } from '~/services/platform';
+import type { DeviceAdapters } from '~/services/dependencies';
 
 /** Tests set the store's behaviour by writing a StoreState to this key. */
 export const BILLING_STATE_KEY = 'dev.billing';
@@ -12,13 +12,20 @@ export interface StoreState {
   purchaseOutcome?: 'purchased' | 'cancelled' | 'failed';
 }
 
-export function createBillingStandIn(storage: KeyValueStore): Billing {
+export function createBillingStandIn({
+  preferences: storage,
+  readLocale,
+}: Pick<DeviceAdapters, 'preferences' | 'readLocale'>): Billing {
   const readState = async () => JSON.parse((await storage.getItem(BILLING_STATE_KEY)) ?? '{}') as StoreState;
   const activateSubscription = () =>
     storage.setItem(BILLING_STATE_KEY, JSON.stringify({ isSubscribed: true }));
 
   return {
-    getPlan: async () => ({ id: 'lozana.monthly', price: '€9.99 / 30 d', trialDays: TRIAL_DAYS }),
+    getPlan: async () => ({
+      id: 'lozana.monthly',
+      price: readLocale().languageCodes[0] === 'es' ? '9,99 € al mes' : '€9.99 a month',
+      trialDays: TRIAL_DAYS,
+    }),
     getEntitlement: async () => ((await readState()).isSubscribed ? 'active' : 'expired'),
     async purchase() {
       const { purchaseOutcome = 'purchased' } = await readState();

@@ -5,6 +5,8 @@ import { createBrowserDocuments } from './browser-documents';
 import { browserFileStorage } from './browser-files';
 import { BrowserSignaturePad } from './browser-signature-pad';
 
+type LocaleWithWeekInfo = Intl.Locale & { getWeekInfo?(): { firstDay: number } };
+
 /** Replaces what only a phone has. SQLite, the camera, the picker and the image encoder stay the real libraries. */
 export function createBrowserStandIns(device: DeviceAdapters, apiUrl: string): DeviceAdapters {
   return {
@@ -21,9 +23,10 @@ export function createBrowserStandIns(device: DeviceAdapters, apiUrl: string): D
         window.alert('In a browser, allow the camera in the site settings of the address bar.'),
     },
     readLocale() {
-      // In a browser, expo-localization numbers the weekdays from Monday instead of Sunday.
-      const locale = device.readLocale();
-      return { ...locale, firstWeekday: (locale.firstWeekday + 1) % 7 };
+      // In a browser, expo-localization reports no first weekday.
+      const { firstDay = 1 } =
+        (new Intl.Locale(navigator.language) as LocaleWithWeekInfo).getWeekInfo?.() ?? {};
+      return { ...device.readLocale(), firstWeekday: firstDay % 7 };
     },
   };
 }

@@ -1,3 +1,4 @@
+import { test } from '~/test/e2e/support/fixtures';
 import { defineTourScenarios } from '~/test/e2e/support/tour-scenarios';
 
 test.use({ deviceScaleFactor: 2 });

@@ -51,7 +51,7 @@ export const commonMessages = {
   },
   drafts: {
     kept: 'Borrador guardado',
-    keptAsYouType: 'El borrador se guarda mientras escribes.',
+    keptAsYouType: 'El borrador se guarda solo.',
     resume: 'Continuar el borrador',
     resumed: 'Este es tu borrador sin terminar ({{time}}).',
     failed: 'No se ha podido guardar el borrador. No salgas del formulario y libera espacio en el teléfono.',
