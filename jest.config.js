@@ -20,6 +20,24 @@ function defineNodeProject(displayName, directories) {
   };
 }
 
+/** Libraries that ship untranspiled source or only ES modules. */
+const TRANSPILED_PACKAGES =
+  '@?react-native|@?expo|@rn-primitives|@shopify|lucide-react-native|nativewind|standard-navigation';
+
+function definePhoneProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    moduleNameMapper,
+    roots: ['<rootDir>/test'],
+    testMatch: ['<rootDir>/test/components/**/*.test.tsx'],
+    resolver: 'react-native-worklets/jest/resolver',
+    setupFilesAfterEnv: ['<rootDir>/test/support/native-modules.ts'],
+    transform: { '\\.mjs$': 'babel-jest' },
+    transformIgnorePatterns: [`/node_modules/(?!${TRANSPILED_PACKAGES})`],
+  };
+}
+
 module.exports = {
   testTimeout: 60_000,
   projects: [
@@ -28,5 +46,8 @@ module.exports = {
       ...defineNodeProject('server', ['server', 'integration', 'dev']),
       globalSetup: '<rootDir>/test/support/require-postgres.ts',
     },
+    definePhoneProject('ios'),
+    definePhoneProject('android'),
+    defineNodeProject('release', ['release']),
   ],
 };

@@ -38,6 +38,7 @@ function printInstructions(): void {
   console.log(`
   In a browser   http://localhost:${APP_PORT} (the first load builds the app)
   On a phone     open exp://${lanAddress ?? '<this computer>'}:${APP_PORT} in Expo Go, on the same network
+                 (an iPhone first needs the steps in docs/phones.md)
   Sample login   ${SAMPLE_LOGIN.email} / ${SAMPLE_LOGIN.password}
   API            http://localhost:${PORT}; mail that it sends is printed here
   Ctrl-C stops everything.

@@ -44,10 +44,19 @@ export function createLocalizer(language: Language, settings: RegionalSettings, 
   const t = i18n.getFixedT(language);
   const locale = settings.regionCode ? `${language}-${settings.regionCode}` : language;
 
-  /** Constructing an Intl format is slow, so each is built on first use. */
+  /**
+   * Constructing an Intl format is slow, so each is built on first use. It formats in UTC with Date's own offset,
+   * because after a time-zone change Hermes updates the zone of Intl but not that of Date.
+   */
   function defineDateFormat(options: Intl.DateTimeFormatOptions) {
     let format: Intl.DateTimeFormat | undefined;
-    return (value: DateValue) => (format ??= new Intl.DateTimeFormat(locale, options)).format(toDate(value));
+    return (value: DateValue) => {
+      const date = toDate(value);
+      format ??= new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' });
+      return format.format(
+        Date.UTC(date.getFullYear(), date.getMonth(), date.getDate(), date.getHours(), date.getMinutes()),
+      );
+    };
   }
 
   const clockOptions: Intl.DateTimeFormatOptions =

@@ -30,7 +30,11 @@ export function parseSearchTerms(query: string): string[] {
   const joinedDigits = foldText(query).replace(/(\d)[\s().\-/]+(?=\d)/g, '$1');
   return joinedDigits
     .split(' ')
-    .flatMap((word) => (PHONE_FRAGMENT.test(word) ? extractDigits(word) : foldName(word).split(' ')))
+    .flatMap((word) =>
+      PHONE_FRAGMENT.test(word)
+        ? extractDigits(word).slice(-SIGNIFICANT_PHONE_DIGITS)
+        : foldName(word).split(' '),
+    )
     .filter((term) => term !== '');
 }
 

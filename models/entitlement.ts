@@ -14,6 +14,8 @@ export interface EntitlementInputs {
   trialEndsAt: Instant;
   /** When the store last answered, if that answer was "active". Otherwise null. */
   subscriptionConfirmedAt: Instant | null;
+  /** True while the store is being asked. The grace period applies only once that has failed. */
+  isAwaitingStore: boolean;
 }
 
 /** A started day counts as a day. */
@@ -22,14 +24,12 @@ export function getTrialDaysLeft(trialEndsAt: Instant, now: Date): number {
 }
 
 export function resolveEntitlement(
-  { trialEndsAt, subscriptionConfirmedAt }: EntitlementInputs,
+  { trialEndsAt, subscriptionConfirmedAt, isAwaitingStore }: EntitlementInputs,
   now: Date,
 ): Entitlement {
-  if (
-    subscriptionConfirmedAt !== null &&
-    now.getTime() - Date.parse(subscriptionConfirmedAt) <= STORE_GRACE_MS
-  ) {
-    return 'active';
+  if (subscriptionConfirmedAt !== null) {
+    const answerAgeMs = now.getTime() - Date.parse(subscriptionConfirmedAt);
+    if (isAwaitingStore || answerAgeMs <= STORE_GRACE_MS) return 'active';
   }
   return getTrialDaysLeft(trialEndsAt, now) > 0 ? 'trial' : 'expired';
 }

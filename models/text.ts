@@ -1,4 +1,5 @@
-const COMBINING_MARKS = /[\u0300-\u036f]/g;
+/** Combining accents, and the invisible direction and joining marks that pasted text can carry. */
+const IGNORED_MARKS = /[\u0300-\u036f]|[\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g;
 
 /** Latin letters that Unicode decomposition leaves unchanged. */
 const LETTER_EQUIVALENTS: Record<string, string> = {
@@ -23,7 +24,7 @@ export function collapseWhitespace(text: string): string {
 
 /** Returns the comparison form of `text`: lower case, no accents, single spaces. */
 export function foldText(text: string): string {
-  const unaccented = text.toLowerCase().normalize('NFD').replace(COMBINING_MARKS, '');
+  const unaccented = text.toLowerCase().normalize('NFD').replace(IGNORED_MARKS, '');
   return collapseWhitespace(
     unaccented.replace(/[ßæœøłđðþı]/g, (letter) => LETTER_EQUIVALENTS[letter] ?? letter),
   );

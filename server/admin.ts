@@ -18,7 +18,7 @@ const commandSchema = z.union([
 
 async function runCommand(store: PostgresStore, command: z.output<typeof commandSchema>): Promise<string> {
   if (command[0] === 'rotate-epoch') {
-    await store.rotateEpochs();
+    await store.rotateEpochs(new Date());
     return 'The epoch has changed and every session has ended.';
   }
   const [, email, end] = command;

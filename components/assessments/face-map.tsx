@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { type DimensionValue, Pressable, View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 
@@ -12,12 +13,14 @@ import {
 import { formatFieldValue } from '~/services/describe/fields';
 import { formatOption, formatOptionList } from '~/services/describe/options';
 
-const FRAME = {
-  width: '100%',
-  maxWidth: FACE_WIDTH,
-  aspectRatio: FACE_WIDTH / FACE_HEIGHT,
-  alignSelf: 'center',
-} as const;
+/** Two views, because Yoga applies aspectRatio before maxWidth. */
+function FaceFrame({ children }: { children: ReactNode }) {
+  return (
+    <View className="w-full self-center" style={{ maxWidth: FACE_WIDTH }}>
+      <View style={{ aspectRatio: FACE_WIDTH / FACE_HEIGHT }}>{children}</View>
+    </View>
+  );
+}
 
 function toPercent(value: number, total: number): DimensionValue {
   return `${(value / total) * 100}%`;
@@ -31,13 +34,14 @@ export function FaceMap({ marks }: { marks: LesionMark[] }) {
       role="img"
       accessible
       aria-label={formatFieldValue('lesionMarks', marks, localizer) || localizer.t('facial.nothingMarked')}
-      style={FRAME}
     >
-      <SvgXml
-        xml={drawFaceMap({ markedZones: marks.map((mark) => mark.zone) }).source}
-        width="100%"
-        height="100%"
-      />
+      <FaceFrame>
+        <SvgXml
+          xml={drawFaceMap({ markedZones: marks.map((mark) => mark.zone) }).source}
+          width="100%"
+          height="100%"
+        />
+      </FaceFrame>
     </View>
   );
 }
@@ -55,7 +59,7 @@ export function FaceZonePicker({ marks, selectedZone, onSelect }: FaceZonePicker
     `${formatOption(localizer, 'zone', zone)}: ${formatOptionList(localizer, 'lesions', listZoneLesions(marks, zone)) || localizer.t('facial.nothingMarked')}`;
 
   return (
-    <View style={FRAME}>
+    <FaceFrame>
       <View aria-hidden className="flex-1">
         <SvgXml
           xml={
@@ -84,6 +88,6 @@ export function FaceZonePicker({ marks, selectedZone, onSelect }: FaceZonePicker
           />
         )),
       )}
-    </View>
+    </FaceFrame>
   );
 }

@@ -1,12 +1,10 @@
-import { type ComponentRef, createContext, useCallback, useRef } from 'react';
+import { type ComponentRef, createContext, useCallback, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { Screen, type ScreenProps } from '~/components/ui/screen';
 import { CONTENT_COLUMN } from '~/lib/theme';
 
-/** The footer rides on the keyboard, so the focused field must clear both. */
-const FOOTER_HEIGHT = 80;
 const FIELD_MARGIN = 24;
 
 /** Invalid fields call this after a submit. The first to call it is scrolled into view. */
@@ -15,6 +13,8 @@ export const RevealFieldContext = createContext<(field: View) => void>(() => und
 /** The one keyboard-aware wrapper, used by every screen with text fields. */
 export function FormScreen({ children, ...props }: ScreenProps) {
   const scrollRef = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
+  // The footer sits on top of the keyboard, so the focused field must clear both.
+  const [footerHeight, setFooterHeight] = useState(0);
   const contentRef = useRef<View>(null);
   const isRevealScheduled = useRef(false);
 
@@ -31,10 +31,11 @@ export function FormScreen({ children, ...props }: ScreenProps) {
   }, []);
 
   return (
-    <Screen {...props}>
+    <Screen {...props} onFooterResize={setFooterHeight}>
       <KeyboardAwareScrollView
         ref={scrollRef}
-        bottomOffset={FOOTER_HEIGHT + FIELD_MARGIN}
+        disableScrollOnKeyboardHide
+        bottomOffset={footerHeight + FIELD_MARGIN}
         extraKeyboardSpace={FIELD_MARGIN}
         keyboardShouldPersistTaps="handled"
       >

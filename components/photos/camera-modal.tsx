@@ -76,7 +76,11 @@ export function CameraModal({ guidePhotoIds, initialGuideIndex, onCapture, onClo
           onError={() => setStatus('failed')}
         />
         {guidePhotoId !== undefined && isGuideVisible && (
-          <View className="pointer-events-none absolute inset-0 opacity-35">
+          // The front camera's preview is mirrored, and a stored photo is not.
+          <View
+            className="pointer-events-none absolute inset-0 opacity-35"
+            style={{ transform: [{ scaleX: facing === 'front' ? -1 : 1 }] }}
+          >
             <MediaImage mediaId={guidePhotoId} label={t('photos.guide')} size="full" />
           </View>
         )}

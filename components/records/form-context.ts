@@ -2,19 +2,9 @@ import { type FieldPath, useFormContext } from 'react-hook-form';
 
 import { useLocalizer } from '~/lib/localizer-context';
 import { createRequiredContext } from '~/lib/required-context';
-import type { AppRecord, RecordData, RecordType } from '~/models/records';
-import type { Draft, DraftKey } from '~/services/db/drafts';
+import type { RecordData, RecordType } from '~/models/records';
 import { getFieldLabel } from '~/services/describe/fields';
-
-/** What a form was opened on. It is read once, so that sync never changes an open form. */
-export interface FormSubject {
-  draftKey: DraftKey;
-  /** The id that the record has, or will have once it is saved. */
-  id: string;
-  client: AppRecord<'client'> | null;
-  record: AppRecord | null;
-  draft: Draft | null;
-}
+import type { FormSubject } from '~/services/queries/form-subject';
 
 export const [FormSubjectContext, useFormSubject] = createRequiredContext<FormSubject>('FormSubject');
 

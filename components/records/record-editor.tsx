@@ -10,15 +10,15 @@ import { Notice } from '~/components/ui/notice';
 import { navigateBack } from '~/components/ui/screen';
 import { showToast } from '~/components/ui/toast';
 import { useLocalizer } from '~/lib/localizer-context';
-import { type JsonObject, listChangedFields, pickFields } from '~/models/json';
+import { type JsonObject } from '~/models/json';
 import type { RecordData, RecordType } from '~/models/records';
 import { getBlankData } from '~/models/records/blank-data';
 import { validateRecordData, type ValidationIssue, type ValidationResult } from '~/models/records/validation';
 import { useAccount } from '~/providers/account';
-import { createTaskQueue } from '~/services/task-queue';
 
 import { DraftLine } from './draft-line';
 import { PendingWorkContext, useFormSubject } from './form-context';
+import { enqueueFormWork } from './form-work';
 import { useDraft } from './use-draft';
 
 /** Lets a flow with several steps reuse a form. */
@@ -57,7 +57,6 @@ export function RecordEditor<Type extends RecordType>(props: RecordEditorProps<T
     () => record?.data ?? { ...getBlankData(type), ...defaults, ...presets },
   );
   const [resumedDraft, setResumedDraft] = useState(subject.draft);
-  const [enqueueWork] = useState(createTaskQueue);
   const isSaved = useRef(false);
   const baseline = { ...storedValues, ...resumedDraft?.original };
 
@@ -76,29 +75,31 @@ export function RecordEditor<Type extends RecordType>(props: RecordEditorProps<T
   const { runAction, errorMessage } = useAction({ hasInlineError: true });
   // The work can outlast the form, as when she goes back while a photo is being encoded.
   const runFieldWork = (task: () => Promise<void>) =>
-    enqueueWork(() => task().then(draft.storeCurrentValues));
+    enqueueFormWork(() => task().then(draft.storeCurrentValues));
 
-  async function saveValues(values: FieldValues): Promise<void> {
-    Keyboard.dismiss();
-    await draft.flushDraft();
-    const nextValues = { ...values, ...props.getChangesOnSave?.() };
-    const original = record ? baseline : { ...getBlankData(type) };
-    const changedFields = listChangedFields(original, nextValues);
-    await writer.saveRecord<RecordType>({
-      type,
-      id,
-      clientId: type === 'client' ? id : draftKey.clientId,
-      changes: pickFields(nextValues, changedFields),
-      original: pickFields(original, changedFields),
-      draftKey,
-    });
-    isSaved.current = true;
+  /** Returns false when the form is invalid. It repeats if input arrives meanwhile, as an autocorrection can. */
+  async function saveCurrentValues(original: JsonObject): Promise<boolean> {
+    const typedValues = JSON.stringify(form.getValues());
+    const result = validateValues(form.getValues());
+    if (!result.success) return false;
+    const changes = { ...result.data, ...props.getChangesOnSave?.() };
+    const clientId = type === 'client' ? id : draftKey.clientId;
+    // The write path applies only the fields in which `changes` differs from `original`.
+    await writer.saveRecord<RecordType>({ type, id, clientId, changes, original, draftKey });
+    return typedValues === JSON.stringify(form.getValues()) || saveCurrentValues(changes);
+  }
+
+  async function saveAndClose(): Promise<void> {
+    isSaved.current = await draft.replaceDraftWith(() => saveCurrentValues(baseline));
+    // Submitting an invalid form shows its errors.
+    if (!isSaved.current) return form.handleSubmit(() => undefined)();
     onSaved(id);
     showToast(t('common.saved'));
   }
 
   function submitForm(): void {
-    if (!isSaved.current) void runAction(() => enqueueWork(() => form.handleSubmit(saveValues)()));
+    Keyboard.dismiss();
+    if (!isSaved.current) void runAction(() => enqueueFormWork(saveAndClose));
   }
 
   function discardDraft(): void {

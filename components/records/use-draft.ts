@@ -6,25 +6,25 @@ import { getMediaIds } from '~/models/media';
 import { useAccount } from '~/providers/account';
 import { useDependencies } from '~/providers/dependencies';
 import { createDraftWriter, type DraftContent } from '~/services/db/draft-writer';
-
-import type { FormSubject } from './form-context';
+import type { FormSubject } from '~/services/queries/form-subject';
 
 export type DraftStatus = 'none' | 'kept' | 'failed';
 
 /** Stores the form's input as a draft on every change, and deletes the photos that the form no longer holds. */
-export function useDraft(form: UseFormReturn, { draftKey, draft }: FormSubject, baseline: JsonObject) {
+export function useDraft(form: UseFormReturn, { id, draftKey, draft }: FormSubject, baseline: JsonObject) {
   const { database, media, changes } = useAccount();
   const { clock } = useDependencies();
   const [status, setStatus] = useState<DraftStatus>(draft ? 'kept' : 'none');
   const [writeDraft] = useState(() => createDraftWriter(database, draftKey));
   const lastWrite = useRef<Promise<void>>(null);
+  const isSuspended = useRef(false);
   const heldMediaIds = useRef(getMediaIds(draft?.changes ?? {}));
 
   function buildContent(values: JsonObject): DraftContent | null {
     const changedFields = listChangedFields(baseline, values);
     if (changedFields.length === 0) return null;
     // A new entry keeps every field, because a default such as today's date is different tomorrow.
-    const fields = draftKey.recordId === null ? Object.keys(values) : changedFields;
+    const fields = draftKey.recordId !== id ? Object.keys(values) : changedFields;
     return {
       changes: pickFields(values, fields),
       original: pickFields(baseline, fields),
@@ -33,6 +33,7 @@ export function useDraft(form: UseFormReturn, { draftKey, draft }: FormSubject, 
   }
 
   function storeDraft(content: DraftContent | null): void {
+    if (isSuspended.current) return;
     const mediaIds = getMediaIds(content?.changes ?? {});
     const releasedMediaIds = heldMediaIds.current.filter((id) => !mediaIds.includes(id));
     heldMediaIds.current = mediaIds;
@@ -61,10 +62,19 @@ export function useDraft(form: UseFormReturn, { draftKey, draft }: FormSubject, 
     status,
     storeCurrentValues,
     deleteDraft: () => storeDraft(null),
-    /** A save must wait for this, or a late write would bring the draft back. */
-    async flushDraft(): Promise<void> {
+    /** Runs a save with draft writes off, because a late write would bring the draft back. A failure turns them on again. */
+    async replaceDraftWith(saveRecord: () => Promise<boolean>): Promise<boolean> {
+      isSuspended.current = true;
       await lastWrite.current;
       lastWrite.current = null;
+      let isSaved = false;
+      try {
+        isSaved = await saveRecord();
+        return isSaved;
+      } finally {
+        isSuspended.current = isSaved;
+        storeCurrentValues();
+      }
     },
   };
 }

@@ -10,17 +10,18 @@ import { ToastHost } from '~/components/ui/toast';
 import { CurrentTimeProvider } from '~/providers/current-time';
 import { DependenciesContext } from '~/providers/dependencies';
 import { PreferencesProvider } from '~/providers/preferences';
+import type { Session } from '~/services/account/session';
 import type { Dependencies } from '~/services/dependencies';
 
 import { LaunchGate } from './launch-gate';
 
-export function AppProviders({
-  dependencies,
-  children,
-}: {
+interface AppProvidersProps {
   dependencies: Dependencies;
+  session: Session | null;
   children: ReactNode;
-}) {
+}
+
+export function AppProviders({ dependencies, session, children }: AppProvidersProps) {
   return (
     <DependenciesContext value={dependencies}>
       <GestureHandlerRootView>
@@ -29,8 +30,9 @@ export function AppProviders({
             <CurrentTimeProvider>
               <PreferencesProvider>
                 <StatusBar style="dark" />
-                <LaunchGate>{children}</LaunchGate>
-                <ConfirmDialogHost />
+                <ConfirmDialogHost>
+                  <LaunchGate session={session}>{children}</LaunchGate>
+                </ConfirmDialogHost>
                 <PortalHost />
                 <ToastHost />
               </PreferencesProvider>

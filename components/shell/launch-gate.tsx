@@ -6,8 +6,8 @@ import figtreeRegular from '~/assets/fonts/Figtree-Regular.ttf';
 import figtreeSemiBold from '~/assets/fonts/Figtree-SemiBold.ttf';
 import frauncesSemiBold from '~/assets/fonts/Fraunces-SemiBold.ttf';
 import { fonts } from '~/lib/theme';
-import { useDependencies } from '~/providers/dependencies';
-import { SessionProvider, useSession, useSessionState } from '~/providers/session';
+import { SessionContext, useSession, useSessionState } from '~/providers/session';
+import type { Session } from '~/services/account/session';
 
 import { FailureScreen } from './status-screens';
 
@@ -37,9 +37,8 @@ function SessionGate({ children }: { children: ReactNode }) {
 }
 
 /** Keeps the splash screen up until the fonts and the stored session are ready. */
-export function LaunchGate({ children }: { children: ReactNode }) {
-  const { apiUrl } = useDependencies();
-  if (apiUrl === null) {
+export function LaunchGate({ session, children }: { session: Session | null; children: ReactNode }) {
+  if (session === null) {
     return (
       <SplashGate isContentReady>
         <FailureScreen kind="noServer" />
@@ -47,8 +46,8 @@ export function LaunchGate({ children }: { children: ReactNode }) {
     );
   }
   return (
-    <SessionProvider apiUrl={apiUrl}>
+    <SessionContext value={session}>
       <SessionGate>{children}</SessionGate>
-    </SessionProvider>
+    </SessionContext>
   );
 }

@@ -11,7 +11,12 @@ import { useHandedOverForm, useSessionState } from '~/providers/session';
 import { getClientPath, getEntryPath } from './routes';
 import { FailureScreen } from './status-screens';
 
-const SCREEN_OPTIONS = { headerShown: false, contentStyle: { backgroundColor: colors.background } };
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  // Swiping back starts only at the edge, so that it does not compete with a slider.
+  fullScreenGestureEnabled: false,
+  contentStyle: { backgroundColor: colors.background },
+};
 const SYNC_BANNER = <SyncBanner />;
 
 function useActiveArea() {
@@ -30,6 +35,7 @@ export function RootNavigator() {
     <Stack screenOptions={SCREEN_OPTIONS}>
       <Stack.Protected guard={area === 'account'}>
         <Stack.Screen name="(account)" />
+        <Stack.Screen name="+not-found" />
       </Stack.Protected>
       <Stack.Protected guard={area === 'auth'}>
         <Stack.Screen name="(auth)/welcome" />
@@ -62,12 +68,11 @@ export function AccountNavigator() {
       <ScreenBannerContext value={SYNC_BANNER}>
         <Stack screenOptions={SCREEN_OPTIONS}>
           <Stack.Screen name="index" />
-          {/* A stroke on the pad, or a drag of the slider, must not start the swipe back. */}
+          {/* A stroke on the pad must not start the swipe back. */}
           <Stack.Screen
             name="clients/[clientId]/[section]/[entryId]/sign"
             options={{ gestureEnabled: false }}
           />
-          <Stack.Screen name="clients/[clientId]/compare" options={{ gestureEnabled: false }} />
         </Stack>
       </ScreenBannerContext>
     </AccountProvider>

@@ -1,25 +1,20 @@
+import { clsx } from 'clsx';
 import { addMonths } from 'date-fns/addMonths';
+import { daysInWeek } from 'date-fns/constants';
+import { getDaysInMonth } from 'date-fns/getDaysInMonth';
+import { isSameDay } from 'date-fns/isSameDay';
+import { parseISO } from 'date-fns/parseISO';
+import { setDate } from 'date-fns/setDate';
 import { startOfMonth } from 'date-fns/startOfMonth';
-import { useDeferredValue, useState } from 'react';
-import { View } from 'react-native';
-import DateTimePicker from 'react-native-ui-datepicker';
+import { useState } from 'react';
+import { Pressable, View } from 'react-native';
 
 import { ChevronLeftIcon, ChevronRightIcon } from '~/lib/icons';
 import { useLocalizer } from '~/lib/localizer-context';
-import { colors, fonts } from '~/lib/theme';
 
 import { IconButton } from './button';
 import { Card } from './card';
 import { Text } from './text';
-
-const STYLES = {
-  day_label: { fontFamily: fonts.regular, fontSize: 16, color: colors.foreground },
-  weekday_label: { fontFamily: fonts.regular, fontSize: 14, color: colors['muted-foreground'] },
-  today: { backgroundColor: colors['primary-soft'], borderRadius: 12 },
-  selected: { backgroundColor: colors.primary, borderRadius: 12 },
-  selected_label: { fontFamily: fonts.semibold, color: colors.background },
-  disabled: { opacity: 0.3 },
-};
 
 interface CalendarProps {
   value: Date;
@@ -27,32 +22,37 @@ interface CalendarProps {
   onChange: (day: Date) => void;
 }
 
-function MonthGrid({ month, value, maxDate, onChange }: CalendarProps & { month: Date }) {
-  const { language, firstWeekday } = useLocalizer();
-  // The library drops a month that arrives together with a year, so the month follows in a second render.
-  const monthIndex = useDeferredValue(month.getMonth(), -1);
+function DayCell({ day, value, maxDate, onChange }: CalendarProps & { day: Date }) {
+  const { today, formatLongDate } = useLocalizer();
+  const isSelected = isSameDay(day, value);
+  const isDisabled = maxDate !== undefined && day > maxDate;
   return (
-    <DateTimePicker
-      mode="single"
-      hideHeader
-      date={value}
-      month={monthIndex}
-      year={month.getFullYear()}
-      maxDate={maxDate}
-      onChange={({ date }) => date && onChange(new Date(date.valueOf()))}
-      locale={language}
-      firstDayOfWeek={firstWeekday}
-      containerHeight={300}
-      styles={STYLES}
-    />
+    <Pressable
+      role="radio"
+      aria-checked={isSelected}
+      aria-label={formatLongDate(day)}
+      disabled={isDisabled}
+      onPress={() => onChange(day)}
+      className={clsx(
+        'min-h-11 items-center justify-center rounded-xl active:opacity-60',
+        isSelected ? 'bg-primary' : isSameDay(day, parseISO(today)) && 'bg-primary-soft',
+        isDisabled && 'opacity-30',
+      )}
+    >
+      <Text color={isSelected ? 'background' : 'foreground'}>{day.getDate()}</Text>
+    </Pressable>
   );
 }
 
-/** The header is ours, because the library labels its own only in English. */
-export function Calendar({ value, maxDate, onChange }: CalendarProps) {
-  const { t, formatMonth } = useLocalizer();
-  const [month, setMonth] = useState(() => startOfMonth(value));
+export function Calendar(props: CalendarProps) {
+  const { t, firstWeekday, formatMonth, formatWeekdayInitial } = useLocalizer();
+  const [month, setMonth] = useState(() => startOfMonth(props.value));
   const nextMonth = addMonths(month, 1);
+  const leadingDayCount = (month.getDay() - firstWeekday + daysInWeek) % daysInWeek;
+  const days = Array.from({ length: leadingDayCount + getDaysInMonth(month) }, (_, index) =>
+    setDate(month, index - leadingDayCount + 1),
+  );
+
   return (
     <Card className="px-1 py-1">
       <View className="flex-row items-center">
@@ -68,18 +68,25 @@ export function Calendar({ value, maxDate, onChange }: CalendarProps) {
         <IconButton
           icon={ChevronRightIcon}
           label={t('form.nextMonth')}
-          disabled={maxDate && nextMonth > maxDate}
+          disabled={props.maxDate && nextMonth > props.maxDate}
           onPress={() => setMonth(nextMonth)}
           className="bg-transparent"
         />
       </View>
-      <MonthGrid
-        key={month.getFullYear()}
-        month={month}
-        value={value}
-        maxDate={maxDate}
-        onChange={onChange}
-      />
+      <View aria-hidden className="flex-row pb-1">
+        {days.slice(0, daysInWeek).map((day, index) => (
+          <Text key={index} variant="small" className="flex-1 text-center">
+            {formatWeekdayInitial(day)}
+          </Text>
+        ))}
+      </View>
+      <View role="radiogroup" aria-label={formatMonth(month)} className="flex-row flex-wrap">
+        {days.map((day, index) => (
+          <View key={index} className="w-[14.28%]">
+            {index >= leadingDayCount && <DayCell day={day} {...props} />}
+          </View>
+        ))}
+      </View>
     </Card>
   );
 }

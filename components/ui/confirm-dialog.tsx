@@ -1,4 +1,5 @@
 import * as AlertDialog from '@rn-primitives/alert-dialog';
+import type { ReactNode } from 'react';
 import { Keyboard, ScrollView, View } from 'react-native';
 import { create } from 'zustand';
 
@@ -29,14 +30,15 @@ export function requestConfirmation(question: Question): Promise<boolean> {
   return new Promise((resolve) => useDialogStore.setState({ question, resolve }));
 }
 
-export function ConfirmDialogHost() {
+function ConfirmDialog({ question }: { question: Question }) {
   const { t } = useLocalizer();
-  const question = useDialogStore((state) => state.question);
-  if (!question) return null;
   return (
     <AlertDialog.Root open onOpenChange={() => closeConfirmDialog()}>
       <AlertDialog.Portal>
-        <AlertDialog.Overlay className="absolute inset-0 items-center justify-center bg-foreground/50 p-5">
+        <AlertDialog.Overlay
+          accessibilityViewIsModal
+          className="absolute inset-0 items-center justify-center bg-foreground/50 p-5"
+        >
           <AlertDialog.Content className="w-full max-w-sm gap-2 rounded-3xl bg-background p-5">
             <ScrollView className="max-h-96" contentContainerClassName="gap-2">
               <AlertDialog.Title>
@@ -62,5 +64,18 @@ export function ConfirmDialogHost() {
         </AlertDialog.Overlay>
       </AlertDialog.Portal>
     </AlertDialog.Root>
+  );
+}
+
+/** Shows the current question over `children`, and hides them from screen readers meanwhile. */
+export function ConfirmDialogHost({ children }: { children: ReactNode }) {
+  const question = useDialogStore((state) => state.question);
+  return (
+    <>
+      <View aria-hidden={question !== undefined} collapsable={false} className="flex-1">
+        {children}
+      </View>
+      {question && <ConfirmDialog question={question} />}
+    </>
   );
 }

@@ -27,6 +27,7 @@ export interface ScreenProps {
   rightAction?: ReactNode;
   /** The primary action. It stays above the keyboard and the home indicator. */
   footer?: ReactNode;
+  onFooterResize?: (height: number) => void;
   children: ReactNode;
 }
 
@@ -36,7 +37,14 @@ function BackButton() {
 }
 
 /** The frame of every screen. Its child fills the space between header and footer, and does its own scrolling. */
-export function Screen({ title, leftAction = <BackButton />, rightAction, footer, children }: ScreenProps) {
+export function Screen({
+  title,
+  leftAction = <BackButton />,
+  rightAction,
+  footer,
+  onFooterResize,
+  children,
+}: ScreenProps) {
   const insets = useSafeAreaInsets();
   const isCompact = useIsCompact();
   const banner = useContext(ScreenBannerContext);
@@ -66,7 +74,10 @@ export function Screen({ title, leftAction = <BackButton />, rightAction, footer
       <View className="flex-1">{children}</View>
       {footer ? (
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
-          <View className="border-t border-border bg-background">
+          <View
+            className="border-t border-border bg-background"
+            onLayout={onFooterResize && ((event) => onFooterResize(event.nativeEvent.layout.height))}
+          >
             <View className="gap-2 py-3" style={CONTENT_COLUMN}>
               {footer}
             </View>

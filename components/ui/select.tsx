@@ -1,5 +1,5 @@
 import * as SelectPrimitive from '@rn-primitives/select';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CheckIcon, ChevronDownIcon } from '~/lib/icons';
@@ -24,6 +24,8 @@ export function Select({ label, choices, value, onChange }: SelectProps) {
   return (
     <SelectPrimitive.Root value={selected} onValueChange={(choice) => choice && onChange(choice.value)}>
       <SelectPrimitive.Trigger
+        role="combobox"
+        onPressIn={() => Keyboard.dismiss()}
         aria-label={selected.label ? `${label}: ${selected.label}` : label}
         className={`${INPUT_FRAME_CLASSES} py-1 active:bg-muted`}
       >
@@ -33,13 +35,16 @@ export function Select({ label, choices, value, onChange }: SelectProps) {
         <Icon icon={ChevronDownIcon} color="muted-foreground" />
       </SelectPrimitive.Trigger>
       <SelectPrimitive.Portal>
-        <SelectPrimitive.Overlay style={StyleSheet.absoluteFill}>
+        <SelectPrimitive.Overlay accessibilityViewIsModal style={StyleSheet.absoluteFill}>
           <SelectPrimitive.Content
             position="popper"
             sideOffset={4}
             insets={{ top, bottom, left: GUTTER, right: GUTTER }}
           >
-            <ScrollView className="max-h-80 w-[280px] rounded-xl border border-input bg-background">
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              className="max-h-80 w-[280px] rounded-xl border border-input bg-background"
+            >
               {choices.map((choice) => (
                 <SelectPrimitive.Item
                   key={choice.value}

@@ -16,6 +16,9 @@ interface SliderProps {
 export function Slider({ label, valueText, value, max, onChange }: SliderProps) {
   return (
     <NativeSlider
+      // The native slider ignores aria-* props.
+      accessibilityLabel={label}
+      accessibilityValue={{ text: valueText }}
       aria-label={label}
       aria-valuemin={0}
       aria-valuemax={max}

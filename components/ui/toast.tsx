@@ -1,4 +1,5 @@
 import { AccessibilityInfo, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 
@@ -33,11 +34,14 @@ export function showToast(message: string, type: 'success' | 'error' = 'success'
 
 export function ToastHost() {
   const { bottom } = useSafeAreaInsets();
+  // The library avoids the keyboard only on iOS.
+  const keyboardHeight = useKeyboardState((state) => state.height);
   return (
     <Toast
       config={{ success: renderToast, error: renderToast }}
       position="bottom"
-      bottomOffset={bottom + FOOTER_CLEARANCE}
+      avoidKeyboard={false}
+      bottomOffset={Math.max(bottom, keyboardHeight) + FOOTER_CLEARANCE}
     />
   );
 }

@@ -1,6 +1,7 @@
 import { listTextValues } from '~/models/medical-alert';
 import type { RecordData } from '~/models/records';
 import type { RoutineStep } from '~/models/records/skincare-routine';
+import { foldText } from '~/models/text';
 
 import { createTermMatcher } from './match-terms';
 import { CAUTION_PAIRS } from './pairs';
@@ -35,13 +36,18 @@ export interface CautionSources {
   latestFacial?: RecordData<'facialAssessment'>;
 }
 
-function findInText(source: FindingSource, texts: string[]): Finding[] {
+function isFactorInContext(factor: Factor, source: FindingSource, text: string): boolean {
   // Aspirin is a factor only as an allergy, and an allergy to a drug does not mean that she takes it.
-  const isRelevant = (factor: Factor) => (factor === 'salicylateAllergy') === (source === 'allergies');
-  return texts
-    .flatMap(matchFactors)
-    .filter(({ key }) => isRelevant(key))
-    .map(({ key, quote }) => ({ factor: key, source, quote }));
+  if (factor === 'salicylateAllergy') return source === 'allergies' || /all?erg/.test(foldText(text));
+  return source !== 'allergies';
+}
+
+function findInText(source: FindingSource, texts: string[]): Finding[] {
+  return texts.flatMap((text) =>
+    matchFactors(text)
+      .filter(({ key }) => isFactorInContext(key, source, text))
+      .map(({ key, quote }) => ({ factor: key, source, quote })),
+  );
 }
 
 /** The value of a choice is English words joined by underscores, so the same terms match it. */

@@ -5,8 +5,16 @@ const WORD = /[a-zà-öø-ɏ]+(?:[\u0300-\u036f]+[a-zà-öø-ɏ]*)*/gi;
 
 export interface TermMatch<Key> {
   key: Key;
-  /** The matching words as they were written. */
+  /** The clause that holds the match, as it was written, so that "not pregnant" is never quoted as "pregnant". */
   quote: string;
+}
+
+/** A comma or a point before a digit is a decimal mark. */
+const CLAUSE_SEPARATOR = /[;\n]|[,.](?!\d)/;
+
+function extractClause(text: string, index: number): string {
+  const [clauseEnd = ''] = text.slice(index).split(CLAUSE_SEPARATOR);
+  return `${text.slice(0, index).split(CLAUSE_SEPARATOR).at(-1) ?? ''}${clauseEnd}`.trim();
 }
 
 function matchesWord(word: string | undefined, pattern: string): boolean {
@@ -25,16 +33,15 @@ export function createTermMatcher<Key extends string>(termsByKey: Record<Key, st
     const words = [...text.matchAll(WORD)].map((match) => ({
       folded: foldText(match[0]),
       start: match.index,
-      end: match.index + match[0].length,
     }));
     return words.flatMap((word, index) =>
       phrases
         .filter(({ patterns }) =>
           patterns.every((pattern, offset) => matchesWord(words[index + offset]?.folded, pattern)),
         )
-        .map(({ key, patterns }) => ({
+        .map(({ key }) => ({
           key,
-          quote: text.slice(word.start, words[index + patterns.length - 1]?.end),
+          quote: extractClause(text, word.start),
         })),
     );
   };

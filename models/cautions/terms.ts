@@ -8,7 +8,7 @@ export const TREATMENT_TERMS = {
   waxing: 'wax, waxing, waxed, cera, sugaring',
   microdermabrasion:
     'microdermabrasion, microdermoabrasion, microderm, dermabrasion, dermoabrasion, punta de diamante',
-  microneedling: 'microneedl*, needling, dermapen, dermaroller, microaguja, micropuncion',
+  microneedling: 'microneedl*, needling, dermapen, dermaroller, microaguja, micro aguja, micropuncion',
   laser: 'laser, ipl, pulsed light, luz pulsada, fotodepilacion, fotorrejuvenecimiento, photorejuvenation',
   dermaplaning: 'dermaplan*',
   led: 'led, light therapy, phototherapy, fototerapia',
@@ -35,7 +35,7 @@ export const FACTOR_TERMS = {
   bleedingDisorder:
     'bleeding disorder, haemophilia, hemophilia, hemofilia, trastorno de coagulacion, trastorno de la coagulacion',
   salicylateAllergy: 'aspirin*, salicyl*, salicil*, acetylsalicylic, acetilsalicilico, aas',
-  pregnant: 'pregnant, embarazada',
+  pregnant: 'pregnant, pregnancy, embarazada, embarazo, gestante',
   breastfeeding: 'breastfeeding, breast feeding, lactancia, amamantando',
   implant: 'pacemaker, marcapasos, metal implant, implante metalico, protesis metalica',
   epilepsy: 'epilep*',

@@ -113,3 +113,7 @@ export type SectionType = (typeof SECTION_TYPES)[number];
 export function filterByType<Type extends RecordType>(records: AppRecord[], type: Type): AppRecord<Type>[] {
   return records.filter((record) => record.type === type) as AppRecord<Type>[];
 }
+
+export function isEntryType(type: RecordType): type is EntryType {
+  return ENTRY_TYPES.some((entryType) => entryType === type);
+}

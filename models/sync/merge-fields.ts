@@ -7,6 +7,9 @@ import type { FieldConflict } from '~/models/records/fields';
 /** Lists whose items merge one by one. Any other list is a single value. */
 const SET_FIELDS = new Set(['conditions', 'lesions', 'lesionMarks', 'photoIds', 'conflicts']);
 
+/** The sets that still merge when the base is unknown. In the others, a missing item may be a removal. */
+const UNION_FIELDS = new Set(['photoIds', 'conflicts']);
+
 /** Fields whose losing value is discarded. Every other losing value is kept as a FieldConflict. */
 const BOOKKEEPING_FIELDS = new Set([
   'createdAt',
@@ -26,6 +29,8 @@ interface Revision {
 interface Edit extends Revision {
   /** The previous values of the edited fields. Its keys say which fields the edit changes. */
   base: JsonObject;
+  /** The previous values are unknown, so every difference from the stored body is a conflict. */
+  reoffered?: boolean;
 }
 
 export interface MergeResult {
@@ -43,31 +48,30 @@ function toList(value: unknown): unknown[] {
   return Array.isArray(value) ? value : [];
 }
 
-function includesItem(list: unknown[], item: unknown): boolean {
-  return list.some((candidate) => isJsonEqual(candidate, item));
+/** Items are compared as JSON. Validation gives equal items the same key order. */
+function indexItems(list: unknown): Map<string, unknown> {
+  return new Map(toList(list).map((item) => [JSON.stringify(item), item]));
 }
 
-function mergeSet(stored: unknown[], base: unknown[], edited: unknown[]): unknown[] {
-  const keptItems = stored.filter((item) => includesItem(edited, item) || !includesItem(base, item));
-  const addedItems = edited.filter((item) => !includesItem(base, item) && !includesItem(stored, item));
-  return [...keptItems, ...addedItems];
+/** Applies to `stored` the additions and removals that lead from `base` to `edited`. */
+export function mergeSet(stored: unknown, base: unknown, edited: unknown): unknown[] {
+  const [items, baseItems, editedItems] = [indexItems(stored), indexItems(base), indexItems(edited)];
+  for (const key of baseItems.keys()) if (!editedItems.has(key)) items.delete(key);
+  for (const [key, item] of editedItems) if (!baseItems.has(key)) items.set(key, item);
+  return [...items.values()];
 }
 
 /** Adds losing values to `data.conflicts`, except blanks, repeats and values that the field now holds. */
 export function addConflicts(type: RecordType, data: JsonObject, losingValues: FieldConflict[]): JsonObject {
-  const candidates = [...(toList(data.conflicts) as FieldConflict[]), ...losingValues];
-  const conflicts = candidates.filter(({ field, value }, index) => {
-    const firstIndex = candidates.findIndex(
-      (other) => other.field === field && isJsonEqual(other.value, value),
-    );
-    return (
-      index === firstIndex &&
-      !BOOKKEEPING_FIELDS.has(field) &&
-      !isBlankValue(type, field, value) &&
-      !isJsonEqual(value, data[field])
-    );
-  });
-  return { ...data, conflicts };
+  const conflicts = new Map<string, FieldConflict>();
+  for (const conflict of [...(toList(data.conflicts) as FieldConflict[]), ...losingValues]) {
+    const { field, value } = conflict;
+    const key = JSON.stringify([field, value]);
+    const isWorthKeeping =
+      !BOOKKEEPING_FIELDS.has(field) && !isBlankValue(type, field, value) && !isJsonEqual(value, data[field]);
+    if (isWorthKeeping && !conflicts.has(key)) conflicts.set(key, conflict);
+  }
+  return { ...data, conflicts: [...conflicts.values()] };
 }
 
 /** Three-way merge of an edit into the stored body. Where both changed one field, the newer `updatedAt` wins. */
@@ -79,14 +83,15 @@ export function mergeFields(type: RecordType, stored: Revision, edit: Edit): Mer
   for (const [field, baseValue] of Object.entries(edit.base)) {
     const isSameValue = (first: unknown, second: unknown) =>
       isJsonEqual(first, second) || (isBlankValue(type, field, first) && isBlankValue(type, field, second));
+    const isUnchanged = (value: unknown) => !edit.reoffered && isSameValue(value, baseValue);
     const storedValue = stored.data[field];
     const editedValue = edit.data[field];
 
-    if (isSameValue(editedValue, baseValue) || isSameValue(editedValue, storedValue)) continue;
-    if (isSameValue(storedValue, baseValue)) {
+    if (isUnchanged(editedValue) || isSameValue(editedValue, storedValue)) continue;
+    if (isUnchanged(storedValue)) {
       data[field] = editedValue;
-    } else if (SET_FIELDS.has(field)) {
-      data[field] = mergeSet(toList(storedValue), toList(baseValue), toList(editedValue));
+    } else if ((edit.reoffered ? UNION_FIELDS : SET_FIELDS).has(field)) {
+      data[field] = mergeSet(storedValue, baseValue, editedValue);
     } else {
       data[field] = winner.data[field];
       losingValues.push({ field, value: loser.data[field], updatedAt: loser.updatedAt });

@@ -3,11 +3,11 @@ import { isJsonEqual } from '~/models/json';
 import { getMediaIds } from '~/models/media';
 import { CONSENT_STATUSES, type ConsentStatus } from '~/models/records/consent-form';
 
-import { addConflicts, isNewerThanStored } from './merge-fields';
+import { addConflicts, isNewerThanStored, mergeSet } from './merge-fields';
 import { isBodilessDeletion, type Resolution, updateContent } from './resolve-record';
 import type { PushedRecord, SyncRecord } from './wire';
 
-const TEXT_FIELDS = ['title', 'body', 'procedure'];
+const TEXT_FIELDS = ['title', 'body', 'procedure', 'guardianName'];
 
 export interface ConsentResolution extends Resolution {
   /** The losing copy, when it has a signature that the winner lacks. It must be kept as a form of its own. */
@@ -50,8 +50,12 @@ function resolveDrafts(stored: SyncRecord, pushed: PushedRecord): ConsentResolut
     value: loser.data[field],
     updatedAt: loser.updatedAt,
   }));
-  const data =
-    isStoredUnchanged || !pushed.base ? winner.data : addConflicts('consentForm', winner.data, losingValues);
+  const conflicts = mergeSet(stored.data.conflicts, dataBeforeEdit.conflicts, pushed.data.conflicts);
+  const data = addConflicts(
+    'consentForm',
+    { ...winner.data, conflicts },
+    isStoredUnchanged || !pushed.base ? [] : losingValues,
+  );
   return { record: updateContent(stored, pushed, { data, deletedAt: null }), isAccepted };
 }
 

@@ -62,8 +62,9 @@ function compareWhole(stored: SyncRecord, pushed: SyncRecord): MergeResult {
 function mergeData(stored: SyncRecord, pushed: PushedRecord): MergeResult {
   if (isBodilessDeletion(pushed)) return { data: stored.data, isAccepted: true };
   if (!pushed.base) return compareWhole(stored, pushed);
-  // A record that the device has never synced was written from a blank form.
-  const base = pushed.remoteVersion === 0 ? pickFields(pushed.base, Object.keys(pushed.data)) : pushed.base;
+  // A new record with an empty base was written from a blank form.
+  const isWrittenFromBlank = pushed.remoteVersion === 0 && Object.keys(pushed.base).length === 0;
+  const base = isWrittenFromBlank ? pickFields({}, Object.keys(pushed.data)) : pushed.base;
   return mergeFields(stored.type, stored, { ...pushed, base });
 }
 

@@ -38,6 +38,8 @@ export interface SyncRecord extends RecordKey {
 export interface PushedRecord extends SyncRecord {
   /** The last synced values of the fields that this push changes. Without it, the record is compared whole. */
   base?: JsonObject;
+  /** Set when the record was last synced in an earlier epoch, so that its base is unknown. */
+  reoffered?: boolean;
 }
 
 const jsonObject = z.custom<JsonObject>(
@@ -54,6 +56,7 @@ export const pushedRecordSchema = z.object({
   deletedAt: defaultToNull(instant),
   data: jsonObject,
   base: jsonObject.optional(),
+  reoffered: z.boolean().optional(),
 }) satisfies z.ZodType<PushedRecord>;
 
 /** Records are validated one by one, so that an invalid record does not block the others. */

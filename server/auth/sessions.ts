@@ -48,16 +48,9 @@ export async function authenticateRequest(
 }
 
 /** The presented token stays valid until a successor is presented, so a lost reply does not end the session. */
-export async function refreshSession(
-  { store, clock }: ServerContext,
-  refreshToken: string,
-): Promise<TokenPair> {
-  const refreshHash = computeSha256(refreshToken);
+async function issueSuccessor({ store, clock }: ServerContext, refreshHash: string): Promise<TokenPair> {
   const invalidTokenError = new HttpError('invalid_token', 'The refresh token is unknown or expired');
   const token = await store.findToken('refreshHash', refreshHash);
-  if (!token && (await store.isDeletedAccountToken(refreshHash))) {
-    throw new HttpError('account_deleted', 'The account was deleted');
-  }
   if (!token || !isWithinTtl(token, REFRESH_TOKEN_TTL_MS, clock.now())) throw invalidTokenError;
 
   return store.withAccountLock(token.accountId, async (transaction) => {
@@ -73,6 +66,18 @@ export async function refreshSession(
     );
     return issueTokens(transaction, clock.now(), token);
   });
+}
+
+export async function refreshSession(context: ServerContext, refreshToken: string): Promise<TokenPair> {
+  const refreshHash = computeSha256(refreshToken);
+  try {
+    return await issueSuccessor(context, refreshHash);
+  } catch (error) {
+    // Checked last, so that it also covers a deletion during this request.
+    throw (await context.store.isDeletedAccountToken(refreshHash))
+      ? new HttpError('account_deleted', 'The account was deleted')
+      : error;
+  }
 }
 
 export async function endSession({ store }: ServerContext, refreshToken: string): Promise<void> {

@@ -53,7 +53,7 @@ export async function openAccount(platform: Platform, options: AccountOptions): 
   const names = getStorageNames(professional.id);
   const database = await openDatabase(platform.databases, names.database);
   const clock = await openServerClock(database, platform.clock);
-  if (serverTime) clock.calibrate(serverTime);
+  if (serverTime) await clock.calibrateWith(Promise.resolve({ serverTime }));
 
   const entitlement = await createEntitlementMonitor({
     ...platform,
@@ -62,8 +62,7 @@ export async function openAccount(platform: Platform, options: AccountOptions): 
     preferenceKey: names.subscription,
     trialEndsAt: professional.trialEndsAt,
     async fetchTrialEnd() {
-      const response = await api.getAccount();
-      clock.calibrate(response.serverTime);
+      const response = await clock.calibrateWith(api.getAccount());
       await options.onProfessionalFetched(response.professional);
       return response.professional.trialEndsAt;
     },

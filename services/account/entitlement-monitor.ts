@@ -5,6 +5,10 @@ import type { Instant } from '~/models/dates';
 import { type Entitlement, getTrialDaysLeft, resolveEntitlement } from '~/models/entitlement';
 import type { Billing } from '~/services/billing';
 import type { Platform, Unsubscribe } from '~/services/platform';
+import { createTaskQueue } from '~/services/task-queue';
+import { rejectAfterTimeout } from '~/services/timeout';
+
+const STORE_TIMEOUT_MS = 15_000;
 
 export interface EntitlementStatus {
   entitlement: Entitlement;
@@ -34,8 +38,12 @@ export async function createEntitlementMonitor(
   const { clock, preferences, lifecycle, billing, preferenceKey, fetchTrialEnd } = options;
   const inputs = {
     trialEndsAt: options.trialEndsAt,
+    isAwaitingStore: true,
     subscriptionConfirmedAt: await preferences.getItem(preferenceKey),
   };
+
+  // Checks run one at a time, so that an older answer never replaces a newer one.
+  const enqueueCheck = createTaskQueue();
 
   function computeStatus(): EntitlementStatus {
     const now = clock.now();
@@ -55,7 +63,8 @@ export async function createEntitlementMonitor(
   }
 
   async function storeSubscriptionState(): Promise<void> {
-    const isActive = (await billing?.getEntitlement()) === 'active';
+    const isActive =
+      billing !== null && (await rejectAfterTimeout(billing.getEntitlement(), STORE_TIMEOUT_MS)) === 'active';
     const confirmedAt = isActive ? clock.now().toISOString() : null;
     inputs.subscriptionConfirmedAt = confirmedAt;
     await (confirmedAt
@@ -63,9 +72,12 @@ export async function createEntitlementMonitor(
       : preferences.removeItem(preferenceKey));
   }
 
-  async function checkSubscription(): Promise<Entitlement> {
-    await storeSubscriptionState().catch(() => undefined);
-    return updateStatus();
+  function checkSubscription(): Promise<Entitlement> {
+    return enqueueCheck(async () => {
+      await storeSubscriptionState().catch(() => undefined);
+      inputs.isAwaitingStore = false;
+      return updateStatus();
+    });
   }
 
   async function checkTrial(): Promise<void> {
@@ -74,6 +86,7 @@ export async function createEntitlementMonitor(
   }
 
   function checkAll(): void {
+    inputs.isAwaitingStore = status.getState().entitlement === 'active';
     void checkSubscription();
     void checkTrial();
   }

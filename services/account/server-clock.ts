@@ -1,10 +1,13 @@
 import type { Instant } from '~/models/dates';
+import { ApiError } from '~/services/api/api-error';
 import type { Database } from '~/services/db/database';
 import { readMetadata, writeMetadata } from '~/services/db/metadata';
 import type { Clock } from '~/services/platform';
 
 const METADATA_KEY = 'serverClock';
 const PERSIST_THRESHOLD_MS = 30_000;
+/** A slower reply, as after the app was suspended, no longer tells the time. */
+const MAX_ROUND_TRIP_MS = 30_000;
 
 interface ClockState {
   /** Server time minus device time. */
@@ -14,7 +17,8 @@ interface ClockState {
 
 /** The server's time as the device estimates it. It stamps edits and decides when the trial has ended. */
 export interface ServerClock extends Clock {
-  calibrate(serverTime: Instant): void;
+  /** Sets the clock from the reply to a call that has just been started, and returns that reply. */
+  calibrateWith<Reply extends { serverTime: Instant }>(call: Promise<Reply>): Promise<Reply>;
 }
 
 export async function openServerClock(database: Database, deviceClock: Clock): Promise<ServerClock> {
@@ -38,6 +42,14 @@ export async function openServerClock(database: Database, deviceClock: Clock): P
       setReading(Math.max(deviceTimeMs + state.offsetMs, state.lastReadingMs), deviceTimeMs);
       return new Date(state.lastReadingMs);
     },
-    calibrate: (serverTime) => setReading(Date.parse(serverTime), deviceClock.now().getTime()),
+    async calibrateWith(call) {
+      const startedAtMs = deviceClock.now().getTime();
+      const reply = await call;
+      const receivedAtMs = deviceClock.now().getTime();
+      const serverTimeMs = Date.parse(reply.serverTime);
+      if (Number.isNaN(serverTimeMs)) throw new ApiError('server_error', 'The reply has no valid serverTime');
+      if (Math.abs(receivedAtMs - startedAtMs) <= MAX_ROUND_TRIP_MS) setReading(serverTimeMs, receivedAtMs);
+      return reply;
+    },
   };
 }

@@ -50,10 +50,11 @@ export function createSession(
         { status: 'signedOut', reason, email: reason === 'invalid_token' ? email : undefined },
         true,
       );
+      // After an account deletion the tokens go last, so that the server reports it again after a crash.
+      if (reason !== 'account_deleted') await clearStoredSession(platform);
       await account.close();
-      // The tokens go last: after a crash in between, the server reports the deletion again.
-      if (reason === 'account_deleted') await deleteAccountStorage(platform, id);
-      await clearStoredSession(platform);
+      if (reason === 'account_deleted')
+        await deleteAccountStorage(platform, id).then(() => clearStoredSession(platform));
     });
   }
 

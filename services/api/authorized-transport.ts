@@ -10,7 +10,7 @@ export interface AuthorizationOptions {
   tokens: TokenPair;
   /** The new tokens are used only after this has stored them. */
   onTokensRefreshed: (tokens: TokenPair) => Promise<void>;
-  /** Called only for a 401 that one refresh did not cure, never for a timeout or a 5xx. */
+  /** Called only when a refresh gets a 401, never for a timeout or a 5xx. */
   onSessionEnded: (reason: SessionEndReason) => void;
 }
 
@@ -22,7 +22,12 @@ export function createAuthorizedTransport(transport: Transport, options: Authori
   let pendingRefresh: Promise<void> | null = null;
 
   async function refreshTokens(): Promise<void> {
-    const refreshedTokens = await createAuthApi(sendAbortable).refreshTokens(tokens.refreshToken);
+    const refreshedTokens = await createAuthApi(sendAbortable)
+      .refreshTokens(tokens.refreshToken)
+      .catch((error: unknown) => {
+        if (hasErrorCode(error, 'invalid_token', 'account_deleted')) options.onSessionEnded(error.code);
+        throw error;
+      });
     await options.onTokensRefreshed(refreshedTokens);
     tokens = refreshedTokens;
   }
@@ -34,7 +39,7 @@ export function createAuthorizedTransport(transport: Transport, options: Authori
     });
   }
 
-  async function sendWithRefresh<Body>(request: ApiRequest): Promise<Body> {
+  async function sendRequest<Body = void>(request: ApiRequest): Promise<Body> {
     const usedTokens = tokens;
     try {
       return await sendWithToken(request);
@@ -46,15 +51,6 @@ export function createAuthorizedTransport(transport: Transport, options: Authori
       await pendingRefresh;
     }
     return sendWithToken(request);
-  }
-
-  async function sendRequest<Body = void>(request: ApiRequest): Promise<Body> {
-    try {
-      return await sendWithRefresh(request);
-    } catch (error) {
-      if (hasErrorCode(error, 'invalid_token', 'account_deleted')) options.onSessionEnded(error.code);
-      throw error;
-    }
   }
 
   return {

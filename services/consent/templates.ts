@@ -42,6 +42,7 @@ export async function deleteTemplate(writer: RecordWriter, { id, title, body }: 
     id,
     clientId: null,
     changes: { title, body },
+    original: { title, body },
   });
   await writer.deleteRecord(record);
 }

@@ -45,11 +45,11 @@ export async function findDraft(reader: SqlReader, key: DraftKey): Promise<Draft
   return draft ?? null;
 }
 
-/** Omits the draft of a record that another device has deleted or signed, because it cannot be resumed. */
+/** Omits the draft of a consent form that was signed on another device, because it cannot be saved. */
 export function listClientDrafts(reader: SqlReader, clientId: string): Promise<Draft[]> {
-  const isRecordClosed = `EXISTS (SELECT 1 FROM records WHERE id = record_id AND records.type = drafts.type
-    AND (deleted_at IS NOT NULL OR data ->> 'clientSignatureId' IS NOT NULL))`;
-  return selectDrafts(reader, `client_id = ? AND NOT ${isRecordClosed}`, clientId);
+  const isSigned =
+    "EXISTS (SELECT 1 FROM records WHERE id = record_id AND data ->> 'clientSignatureId' IS NOT NULL)";
+  return selectDrafts(reader, `client_id = ? AND NOT ${isSigned}`, clientId);
 }
 
 export function saveDraft(executor: SqlExecutor, draft: Draft): Promise<void> {

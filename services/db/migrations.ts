@@ -14,6 +14,7 @@ const MIGRATION_1 = `
     dirty INTEGER NOT NULL DEFAULT 0,
     remote_version INTEGER NOT NULL DEFAULT 0,
     synced_data TEXT,
+    reoffered INTEGER NOT NULL DEFAULT 0,
     purged INTEGER NOT NULL DEFAULT 0,
     refusal_reason TEXT,
     PRIMARY KEY (id, type)

@@ -3,6 +3,7 @@ import { isJsonEqual, type JsonObject, listChangedFields } from '~/models/json';
 import { getMediaIds } from '~/models/media';
 import {
   type AppRecord,
+  isAccountLevelType,
   isValidClientId,
   type RecordData,
   type RecordKey,
@@ -14,7 +15,7 @@ import { mergeFields } from '~/models/sync/merge-fields';
 import type { Emitter } from '~/services/emitter';
 import type { Clock } from '~/services/platform';
 
-import type { Database, SqlExecutor } from './database';
+import type { Database, SqlExecutor, SqlReader } from './database';
 import { deleteDraft, type DraftKey } from './drafts';
 import { findRecordIncludingDeleted } from './record-queries';
 import { CONTENT_COLUMNS, SET_CONTENT_COLUMNS, toContentValues } from './record-rows';
@@ -24,7 +25,7 @@ export interface SaveRequest<Type extends RecordType> extends RecordKey<Type> {
   clientId: string | null;
   /** Only the fields to change. The others keep their stored values. */
   changes: Partial<RecordData<Type>>;
-  /** The values that the changed fields had when editing began. Sync may have changed them since. */
+  /** The values when editing began. A field of `changes` that still has that value is left as it is stored. */
   original?: Partial<RecordData<Type>>;
   /** A draft to delete in the same transaction. */
   draftKey?: DraftKey;
@@ -80,15 +81,28 @@ function assertConsentChangeAllowed(previous: AppRecord | null, next: AppRecord)
   }
 }
 
-function upsertDirtyRecord(transaction: SqlExecutor, record: AppRecord): Promise<void> {
+async function assertClientNotDeleted(reader: SqlReader, { type, id, clientId }: AppRecord): Promise<void> {
+  if (type === 'client' || clientId === null) return;
+  const client = await findRecordIncludingDeleted(reader, { type: 'client', id: clientId });
+  if (client?.deletedAt)
+    throw new WriteError('record_deleted', `Cannot write ${type} ${id} of deleted client ${clientId}`);
+}
+
+/** `initialBase` applies to a new row: the values from which every device starts that record. */
+function upsertDirtyRecord(
+  transaction: SqlExecutor,
+  record: AppRecord,
+  initialBase?: JsonObject,
+): Promise<void> {
   return transaction.execute(
-    `INSERT INTO records (${CONTENT_COLUMNS.join(', ')}, dirty) VALUES (${CONTENT_COLUMNS.map(() => '?').join(', ')}, 1)
+    `INSERT INTO records (${CONTENT_COLUMNS.join(', ')}, synced_data, dirty)
+     VALUES (${CONTENT_COLUMNS.map(() => '?').join(', ')}, ?, 1)
      ON CONFLICT (id, type) DO UPDATE SET
        ${SET_CONTENT_COLUMNS},
        synced_data = iif(dirty, synced_data, data),
        refusal_reason = NULL,
        dirty = 1`,
-    toContentValues(record),
+    [...toContentValues(record), initialBase ? JSON.stringify(initialBase) : null],
   );
 }
 
@@ -100,9 +114,8 @@ export function createRecordWriter({ database, clock, changes, canEdit }: Record
 
   /** Stores the record that `buildNext` returns, unless it is the previous record itself. */
   async function commitChange(
-    key: RecordKey,
+    key: RecordKey & { draftKey?: DraftKey; original?: JsonObject },
     buildNext: (previous: AppRecord | null, timestamp: string) => AppRecord,
-    draftKey?: DraftKey,
   ): Promise<AppRecord> {
     const { previous, next } = await database.runTransaction(async (transaction) => {
       const previous = await findRecordIncludingDeleted(transaction, key);
@@ -110,9 +123,10 @@ export function createRecordWriter({ database, clock, changes, canEdit }: Record
       const next = buildNext(previous, new Date(Math.max(clock.now().getTime(), minimumTime)).toISOString());
       if (next !== previous) {
         assertConsentChangeAllowed(previous, next);
-        await upsertDirtyRecord(transaction, next);
+        await assertClientNotDeleted(transaction, next);
+        await upsertDirtyRecord(transaction, next, isAccountLevelType(key.type) ? key.original : undefined);
       }
-      if (draftKey) await deleteDraft(transaction, draftKey);
+      if (key.draftKey) await deleteDraft(transaction, key.draftKey);
       if (next.deletedAt)
         await deleteDraft(transaction, { type: next.type, clientId: next.clientId, recordId: next.id });
       return { previous, next };
@@ -157,10 +171,8 @@ export function createRecordWriter({ database, clock, changes, canEdit }: Record
   return {
     async saveRecord<Type extends RecordType>(request: SaveRequest<Type>) {
       assertCanEdit(request);
-      const record = await commitChange(
-        request,
-        (previous, timestamp) => applyChanges(request, previous, timestamp),
-        request.draftKey,
+      const record = await commitChange(request, (previous, timestamp) =>
+        applyChanges(request, previous, timestamp),
       );
       return record as AppRecord<Type>;
     },

@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { readDirectoryAsync } from 'expo-file-system/legacy';
 
 import type { FileDirectory, FileStorage } from '~/services/platform';
 
@@ -27,7 +28,8 @@ function openDirectory(directoryName: string): FileDirectory {
     },
     readFile: async (name) => findFile(name)?.bytes() ?? null,
     getFileUri: async (name) => findFile(name)?.uri ?? null,
-    listFiles: async () => directory.info().files ?? [],
+    // Directory's own listing is synchronous, and would block the interface on a large directory.
+    listFiles: () => readDirectoryAsync(directory.uri),
     deleteFile: async (name) => findFile(name)?.delete(),
   };
 }

@@ -4,17 +4,19 @@ import { hasErrorCode } from '~/services/api/api-error';
 import type { MediaReference } from './pending-work';
 import type { SyncContext } from './sync-context';
 
-/** Uploads one file. A refusal is stored with its reason; any other failure is thrown, and retried by the next sync. */
+/** Uploads one file. Returns false for a refusal, which is stored with its reason. Any other failure is thrown. */
 export async function uploadFile(
   { api, database, media }: SyncContext,
   { id, kind }: MediaReference,
-): Promise<void> {
-  const setUploadState = (state: UploadState, refusalReason: string | null = null) =>
-    database.execute('UPDATE media SET upload_state = ?, refusal_reason = ? WHERE id = ?', [
+): Promise<boolean> {
+  async function setUploadState(state: UploadState, refusalReason: string | null = null): Promise<boolean> {
+    await database.execute('UPDATE media SET upload_state = ?, refusal_reason = ? WHERE id = ?', [
       state,
       refusalReason,
       id,
     ]);
+    return state === 'uploaded';
+  }
 
   const bytes = await media.readMedia(id);
   if (!bytes) return setUploadState('failed', 'file_missing');
@@ -26,7 +28,7 @@ export async function uploadFile(
     await setUploadState('failed');
     throw error;
   }
-  await setUploadState('uploaded');
+  return setUploadState('uploaded');
 }
 
 /** Downloads one file. Returns false when the device that created it has not uploaded it yet. */

@@ -1,5 +1,5 @@
 import { type JsonObject, listChangedFields, pickFields } from '~/models/json';
-import { countPageItems, MAX_PUSH_RECORDS, type PushedRecord } from '~/models/sync/wire';
+import { countPageItems, type PushedRecord } from '~/models/sync/wire';
 import type { SqlExecutor } from '~/services/db/database';
 import { readMetadata, writeMetadata } from '~/services/db/metadata';
 import { RECORD_COLUMNS, type RecordRow } from '~/services/db/record-rows';
@@ -14,6 +14,7 @@ export interface PushBatch {
 interface DirtyRow extends RecordRow {
   remote_version: number;
   synced_data: string | null;
+  reoffered: 0 | 1;
 }
 
 function toPushedRecord(row: DirtyRow): PushedRecord {
@@ -28,6 +29,7 @@ function toPushedRecord(row: DirtyRow): PushedRecord {
     deletedAt: row.deleted_at,
     data,
     base: syncedData ? pickFields(syncedData, listChangedFields(syncedData, data)) : {},
+    reoffered: row.reoffered ? true : undefined,
   };
 }
 
@@ -38,17 +40,19 @@ function toPushedRecord(row: DirtyRow): PushedRecord {
 export async function prepareOutbox(
   transaction: SqlExecutor,
   createId: () => string,
+  maxRecordCount: number,
 ): Promise<PushBatch | null> {
   const unansweredBatch = await readMetadata<PushBatch>(transaction, METADATA_KEY);
   if (unansweredBatch) return unansweredBatch;
 
   const rows = await transaction.query<DirtyRow>(
-    `SELECT ${RECORD_COLUMNS}, remote_version, synced_data FROM records WHERE dirty = 1 AND refusal_reason IS NULL LIMIT ?`,
-    [MAX_PUSH_RECORDS],
+    `SELECT ${RECORD_COLUMNS}, remote_version, synced_data, reoffered FROM records
+     WHERE dirty = 1 AND refusal_reason IS NULL LIMIT ?`,
+    [maxRecordCount],
   );
   if (rows.length === 0) return null;
 
-  const rowCount = countPageItems(rows.map((row) => row.data.length));
+  const rowCount = countPageItems(rows.map((row) => row.data.length + (row.synced_data?.length ?? 0)));
   const batch = { pushId: createId(), records: rows.slice(0, rowCount).map(toPushedRecord) };
   await writeMetadata(transaction, METADATA_KEY, batch);
   return batch;

@@ -24,7 +24,7 @@ export function listUnsentMedia(reader: SqlReader): Promise<UnsentMedia[]> {
        max(NOT records.dirty) AS isRecordSynced
      FROM media INDEXED BY unsent_media CROSS JOIN ${MEDIA_REFERENCES}
      WHERE upload_state <> 'uploaded' AND records.client_id = media.client_id AND reference.value = media.id
-     GROUP BY media.id ORDER BY media.refusal_reason IS NULL`,
+     GROUP BY media.id ORDER BY media.refusal_reason IS NULL, upload_state = 'failed'`,
   );
 }
 

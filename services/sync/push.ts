@@ -1,84 +1,53 @@
-import { serializeRecordKey } from '~/models/records';
-import type { PushedRecord, PushResult, SyncRecord } from '~/models/sync/wire';
+import { MAX_PUSH_RECORDS } from '~/models/sync/wire';
+import { hasErrorCode } from '~/services/api/api-error';
 import type { SqlExecutor } from '~/services/db/database';
 
+import { acknowledgeBatch } from './acknowledge-batch';
 import { clearOutbox, prepareOutbox, type PushBatch } from './outbox';
 import { commitRemoteRecords } from './remote-records';
 import type { SyncContext } from './sync-context';
 import { adoptEpoch, readSyncState } from './sync-state';
 
-interface Acknowledgement {
-  sent: PushedRecord;
-  result: PushResult;
+async function sendBatch(context: SyncContext, batch: PushBatch): Promise<void> {
+  const { api, database, clock, writerId } = context;
+  const { epoch } = await readSyncState(database);
+  const response = await clock.calibrateWith(api.pushRecords({ ...batch, epoch, writerId }));
+  await commitRemoteRecords(context, async (transaction) => {
+    const hasEpochChanged = await adoptEpoch(transaction, response.epoch);
+    return hasEpochChanged ? [] : acknowledgeBatch(transaction, batch, response.results);
+  });
 }
 
-/** Clears the dirty flag of the rows that were not edited during the push, and returns their keys. */
-async function markUneditedRowsClean(
-  transaction: SqlExecutor,
-  acknowledgements: Acknowledgement[],
-): Promise<Set<string>> {
-  const values = acknowledgements.map(({ sent, result }) => [
-    sent.id,
-    sent.type,
-    sent.updatedAt,
-    result.remoteVersion,
-  ]);
-  const keys = await transaction.query<Pick<SyncRecord, 'type' | 'id'>>(
-    `UPDATE records SET dirty = 0, synced_data = NULL, remote_version = sent.value ->> 3
-     FROM json_each(?) AS sent
-     WHERE records.id = sent.value ->> 0 AND records.type = sent.value ->> 1 AND updated_at = sent.value ->> 2
-     RETURNING type, id`,
-    [JSON.stringify(values)],
-  );
-  return new Set(keys.map(serializeRecordKey));
-}
-
-/** Applies a push reply to the sync state of its rows. Returns the server's records that should replace rows. */
-async function acknowledgeBatch(
+/** Discards a batch that was refused whole. If it holds a single record, that record is marked as refused. */
+async function discardRefusedBatch(
   transaction: SqlExecutor,
   batch: PushBatch,
-  results: PushResult[],
-): Promise<SyncRecord[]> {
-  const acknowledgements: Acknowledgement[] = [];
-  for (const [index, sent] of batch.records.entries()) {
-    const result = results[index];
-    if (result?.id !== sent.id) throw new Error(`The push reply has no result for ${sent.type} ${sent.id}`);
-    if (result.reason === undefined) {
-      acknowledgements.push({ sent, result });
-    } else {
-      await transaction.execute(
-        'UPDATE records SET refusal_reason = ? WHERE id = ? AND type = ? AND updated_at = ?',
-        [result.reason, sent.id, sent.type, sent.updatedAt],
-      );
-    }
-  }
-
-  const cleanKeys = await markUneditedRowsClean(transaction, acknowledgements);
-  for (const { sent, result } of acknowledgements) {
-    if (cleanKeys.has(serializeRecordKey(sent))) continue;
-    // Edited during the push: the row stays dirty, and what was sent becomes the base of its next push.
-    await transaction.execute(
-      'UPDATE records SET synced_data = ?, remote_version = ? WHERE id = ? AND type = ?',
-      [JSON.stringify(sent.data), result.remoteVersion, sent.id, sent.type],
-    );
-  }
-
-  await clearOutbox(transaction);
-  return results.flatMap(({ record, copies = [] }) => (record ? [record, ...copies] : copies));
+  errorCode: string,
+): Promise<void> {
+  if (batch.records.length > 1) return clearOutbox(transaction);
+  await acknowledgeBatch(
+    transaction,
+    batch,
+    batch.records.map((record) => ({ ...record, status: 'conflict', reason: `data: ${errorCode}` })),
+  );
 }
 
 /** Pushes batches until only refused records are dirty. */
 export async function pushDirtyRecords(context: SyncContext): Promise<void> {
-  const { api, database, clock, createId, writerId } = context;
+  const { database, createId } = context;
+  let maxRecordCount = MAX_PUSH_RECORDS;
   for (;;) {
-    const batch = await database.runTransaction((transaction) => prepareOutbox(transaction, createId));
+    const batch = await database.runTransaction((transaction) =>
+      prepareOutbox(transaction, createId, maxRecordCount),
+    );
     if (!batch) return;
-    const { epoch } = await readSyncState(database);
-    const response = await api.pushRecords({ ...batch, epoch, writerId });
-    clock.calibrate(response.serverTime);
-    await commitRemoteRecords(context, async (transaction) => {
-      const hasEpochChanged = await adoptEpoch(transaction, response.epoch);
-      return hasEpochChanged ? [] : acknowledgeBatch(transaction, batch, response.results);
-    });
+    try {
+      await sendBatch(context, batch);
+    } catch (error) {
+      // A proxy can have a lower limit than the server. Halving isolates the record that exceeds it.
+      if (!hasErrorCode(error, 'too_large', 'invalid_request')) throw error;
+      await database.runTransaction((transaction) => discardRefusedBatch(transaction, batch, error.code));
+      maxRecordCount = Math.ceil(batch.records.length / 2);
+    }
   }
 }

@@ -25,8 +25,7 @@ async function pullRecords(context: SyncContext, onProgress: (fraction: number) 
   const { api, database, clock, writerId } = context;
   let since = (await readSyncState(database)).cursor;
   for (;;) {
-    const page = await api.pullRecords({ since, writerId });
-    clock.calibrate(page.serverTime);
+    const page = await clock.calibrateWith(api.pullRecords({ since, writerId }));
     if (!(await commitPage(context, page))) return false;
     if (!page.hasMore) return true;
     onProgress(page.version / page.latestVersion);

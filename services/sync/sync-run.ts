@@ -1,5 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 
+import { hasErrorCode } from '~/services/api/api-error';
+
 import { downloadFile, uploadFile } from './media-sync';
 import { listMissingMedia, listUnsentMedia } from './pending-work';
 import { syncRecords } from './record-sync';
@@ -15,13 +17,24 @@ export interface RunControl {
   shouldYield: () => boolean;
 }
 
+/** A file that fails does not block the others, unless the server is unreachable. Returns whether it was transferred. */
+async function attemptTransfer(transfer: Promise<boolean>, status: RunControl['status']): Promise<boolean> {
+  try {
+    return await transfer;
+  } catch (error) {
+    if (hasErrorCode(error, 'unreachable', 'invalid_token', 'account_deleted')) throw error;
+    status.setState({ hasLastRunFailed: true });
+    return false;
+  }
+}
+
 async function uploadFiles(context: SyncContext, { status, shouldYield }: RunControl): Promise<void> {
   const files = await listUnsentMedia(context.database);
   for (const file of files.filter(
     ({ isRecordSynced, refusalReason }) => isRecordSynced && refusalReason === null,
   )) {
     if (shouldYield()) return;
-    await uploadFile(context, file);
+    if (!(await attemptTransfer(uploadFile(context, file), status))) continue;
     status.setState((current) => ({ pendingUploadCount: Math.max(0, current.pendingUploadCount - 1) }));
   }
 }
@@ -37,7 +50,7 @@ async function downloadFiles(
     const [file] = queue.splice(Math.max(priorityIndex, 0), 1);
     if (!file) return;
     priorityMediaIds.delete(file.id);
-    if (await downloadFile(context, file)) {
+    if (await attemptTransfer(downloadFile(context, file), status)) {
       status.setState((current) => ({ pendingDownloadCount: current.pendingDownloadCount - 1 }));
     }
   }

@@ -34,7 +34,8 @@ export async function adoptEpoch(transaction: SqlExecutor, epoch: string): Promi
 
   await clearOutbox(transaction);
   await transaction.execute(
-    'UPDATE records SET dirty = 1, remote_version = 0, synced_data = NULL, refusal_reason = NULL',
+    `UPDATE records SET reoffered = reoffered OR remote_version > 0,
+       dirty = 1, remote_version = 0, synced_data = NULL, refusal_reason = NULL`,
   );
   await transaction.execute("UPDATE media SET upload_state = 'pending', refusal_reason = NULL");
   return true;

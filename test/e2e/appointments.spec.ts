@@ -80,7 +80,7 @@ for (const timezoneId of ['America/Los_Angeles', 'Pacific/Tongatapu']) {
       await app.pressButton('Go to a day');
       do await app.pressButton('Next month');
       while (!(await app.getText(/^January \d{4}$/).isVisible()));
-      await app.pressButton('1');
+      await app.pressControl('radio', / 1 January$/);
       await expect(app.getControl('heading', /day,? 1 January$/)).toBeVisible();
     });
   });

@@ -81,3 +81,14 @@ test('edits made before the trial ended are still sent', async () => {
   await phone.syncNow();
   expect(await fixture.user.pullAllRecords()).toHaveLength(1);
 });
+
+test('a subscriber who returns after a week is not locked while the store is being asked', async () => {
+  getStoreEntitlement.mockResolvedValue('active');
+  await relaunchAfter(20 * DAY_MS);
+  let answerCheck;
+  getStoreEntitlement.mockReturnValue(new Promise((resolve) => (answerCheck = resolve)));
+  phone.platform.clock.advanceTime(7 * DAY_MS);
+  await phone.restart();
+  expect(phone.getAccount().entitlement.canEdit()).toBe(true);
+  answerCheck('active');
+});

@@ -1,3 +1,5 @@
+import { ApiError } from '~/services/api/api-error';
+import { signAsClient, signAsProfessional } from '~/services/consent/signing';
 import { saveDraft } from '~/services/db/drafts';
 import { summarizeSync } from '~/services/sync/sync-status';
 import { registerDeviceFixture, syncInOrder } from '~/test/support/device-fixture';
@@ -93,4 +95,38 @@ test('a purge removes the records, drafts, unsent edits and files of a device th
   expect(
     await database.query("SELECT id FROM records WHERE data <> '{}' UNION ALL SELECT key FROM drafts"),
   ).toEqual([]);
+});
+
+test('an upload that keeps timing out does not block the next one', async () => {
+  const { phone, user } = fixture;
+  phone.intercept = (request, sendRequest) =>
+    request.url === '/media/photo' ? Promise.reject(new ApiError('timeout', 'Timeout')) : sendRequest();
+  const { assessment, bytes } = await addAssessmentWithPhoto();
+  await phone
+    .getAccount()
+    .media.addMedia({ id: 'second', clientId: assessment.clientId, kind: 'photo', bytes });
+  await phone.editRecord(assessment, { photoIds: ['photo', 'second'] });
+  await phone.syncNow();
+  expect((await user.call('GET /media/second')).status).toBe(200);
+});
+
+test('a form countersigned offline keeps its client signature after the purge of its unfinished copy', async () => {
+  const { phone, tablet, server, user } = fixture;
+  const signature = { strokes: [], png: await createImage('png') };
+  const form = await phone.addRecord('consentForm', (await phone.addClient()).id, {
+    title: 'Peel',
+    body: 'I agree.',
+    procedure: 'Peel',
+  });
+  await signAsClient({ ...phone.getAccount(), createId: () => 'client-signature' }, form, signature);
+  await syncInOrder(phone, tablet);
+  tablet.intercept = dropRequest;
+  await signAsProfessional({ ...tablet.getAccount(), createId: () => 'pro-signature' }, form, signature);
+  await phone.getAccount().writer.deleteRecord(form);
+  await phone.syncNow();
+  await server.advanceDays(30, user);
+
+  tablet.intercept = forwardRequest;
+  await tablet.syncNow();
+  expect((await user.call('GET /media/client-signature')).status).toBe(200);
 });

@@ -1,9 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
+import { ApiError } from '~/services/api/api-error';
+import { listTemplates } from '~/services/consent/templates';
+import { listClientDrafts } from '~/services/db/drafts';
+import { loadFormSubject } from '~/services/queries/form-subject';
 import { listDirtyRecords } from '~/services/sync/pending-work';
 import { isFirstDownloadPending, summarizeSync } from '~/services/sync/sync-status';
 import { registerDeviceFixture, syncInOrder } from '~/test/support/device-fixture';
 import { createTestDevice, dropRequest, forwardRequest } from '~/test/support/test-device';
+import { createTestLocalizer } from '~/test/support/test-localizer';
 import { waitUntil } from '~/test/support/wait';
 import { buildClient, buildNote } from '~/test/support/wire-records';
 
@@ -185,4 +190,62 @@ test('a field from a later release survives an edit in this one', async () => {
   await fixture.phone.editRecord(client, { phone: '612' });
   await fixture.phone.syncNow();
   expect(await fixture.user.pullAllRecords()).toMatchObject([{ data: { pronouns: 'she', phone: '612' } }]);
+});
+
+test('an edit to an entry that another device deleted resumes as a new entry', async () => {
+  const { phone, tablet } = fixture;
+  const note = await phone.addRecord('progressNote', (await phone.addClient()).id, {
+    date: '2027-01-05',
+    text: 'First',
+  });
+  await syncInOrder(phone, tablet);
+  await tablet.getAccount().writer.deleteRecord(note);
+  await phone.editRecord(note, { text: 'Written offline' });
+  await syncInOrder(tablet, phone);
+
+  const { database } = phone.getAccount();
+  const [draft] = await listClientDrafts(database, note.clientId);
+  expect(await loadFormSubject(database, draft, 'new-id')).toMatchObject({
+    id: 'new-id',
+    record: null,
+    draft: { changes: { date: '2027-01-05', text: 'Written offline' } },
+  });
+});
+
+test('a record that a proxy refuses as too large does not block the others', async () => {
+  const { phone, user } = fixture;
+  phone.intercept = (request, sendRequest) =>
+    JSON.stringify(request.data ?? '').length > 5000
+      ? Promise.reject(new ApiError('too_large', 'HTTP status 413'))
+      : sendRequest();
+  for (const notes of ['', 'x'.repeat(9000), '']) await phone.addClient({ notes });
+  await phone.syncNow();
+  expect(await user.pullAllRecords()).toHaveLength(2);
+  expect(phone.getSyncStatus().refusedCount).toBe(1);
+});
+
+test('two first edits of one starter template merge into one template', async () => {
+  const { phone, tablet } = fixture;
+  const listPhoneTemplates = () => listTemplates(phone.getAccount().database, createTestLocalizer());
+  const [{ id, ...original }] = await listPhoneTemplates();
+  const request = { type: 'consentTemplate', id, clientId: null, original } as const;
+  await phone.getAccount().writer.saveRecord({ ...request, changes: { ...original, body: 'Own body' } });
+  advanceClocks(1000);
+  await tablet.getAccount().writer.saveRecord({ ...request, changes: { ...original, title: 'Own title' } });
+  await syncInOrder(phone, tablet, phone);
+
+  expect(await phone.readData(request)).toMatchObject({
+    title: 'Own title',
+    body: 'Own body',
+    conflicts: [],
+  });
+  expect(await listPhoneTemplates()).toHaveLength(5);
+});
+
+test('a reply handled hours late does not set the clock back', async () => {
+  const { phone } = fixture;
+  phone.intercept = (_request, sendRequest) =>
+    sendRequest().finally(() => phone.platform.clock.advanceTime(36_000_000));
+  await phone.syncNow();
+  expect(phone.getAccount().clock.now().getTime()).toBe(fixture.server.clock.now().getTime() + 36_000_000);
 });

@@ -73,7 +73,8 @@ export const commonMessages = {
     account_deleted: 'The account and all its data have been deleted.',
     entitlement_expired: 'Editing is locked until you subscribe.',
     consent_locked: 'This form is signed and can no longer change.',
-    record_deleted: 'This was deleted on another device.',
+    record_deleted:
+      'This was deleted on another device. Your draft stays in the client’s file; if the client was deleted, restore the file in Settings.',
     invalid_record: 'A value is too long or not valid. Check the form and try again.',
   },
   failures: {

@@ -73,7 +73,8 @@ export const commonMessages = {
     account_deleted: 'La cuenta y todos sus datos se han eliminado.',
     entitlement_expired: 'La edición está bloqueada hasta que te suscribas.',
     consent_locked: 'Este consentimiento está firmado y ya no se puede cambiar.',
-    record_deleted: 'Esto se ha eliminado en otro dispositivo.',
+    record_deleted:
+      'Esto se ha eliminado en otro dispositivo. Tu borrador sigue en la ficha; si se eliminó el cliente, recupera la ficha en Ajustes.',
     invalid_record: 'Hay un valor demasiado largo o no válido. Revisa el formulario y vuelve a intentarlo.',
   },
   failures: {

@@ -11,12 +11,13 @@ import {
   attemptCounters,
   deletedAccountTokens,
   queuedFileDeletions,
+  records,
   tokens,
 } from './schema';
 
 export interface PostgresStore extends Store {
   /** Gives every account a new epoch and ends all sessions. Run it after restoring a backup. */
-  rotateEpochs(): Promise<void>;
+  rotateEpochs(now: Date): Promise<void>;
 }
 
 export async function openPostgresStore(databaseUrl: string): Promise<PostgresStore> {
@@ -107,10 +108,15 @@ export async function openPostgresStore(databaseUrl: string): Promise<PostgresSt
       await database.delete(tokens).where(lte(tokens.issuedAt, tokensIssuedBefore));
     },
 
-    rotateEpochs: () =>
+    rotateEpochs: (now) =>
       database.transaction(async (transaction) => {
         await transaction.update(accounts).set({ epoch: sql`gen_random_uuid()`, resetCodeHash: null });
         await transaction.delete(tokens);
+        // Retention restarts, because a client deleted in the backup may have been restored since.
+        await transaction
+          .update(records)
+          .set({ deletedAt: now.toISOString() })
+          .where(sql`deleted_at IS NOT NULL AND NOT purged`);
       }),
 
     async checkConnection() {

@@ -6,6 +6,7 @@ import { TRANSLATIONS } from '~/lib/i18n';
 import type { Language } from '~/models/auth';
 import { addCalendarDays, toDateString, toLocalDate } from '~/models/dates';
 import { TEST_PASSWORD } from '~/test/support/api-client';
+import { createTestLocalizer } from '~/test/support/test-localizer';
 
 import { readPdf } from './read-pdf';
 
@@ -62,7 +63,7 @@ export function createAppDriver(page: Page, language: Language = 'en') {
       (day.getFullYear() - shownDay.getFullYear()) * 12 + day.getMonth() - shownDay.getMonth();
     for (let step = 0; step < Math.abs(monthOffset); step++)
       await pressButton(monthOffset > 0 ? messages.form.nextMonth : messages.form.previousMonth);
-    await pressButton(String(day.getDate()));
+    await pressControl('radio', createTestLocalizer().formatLongDate(day));
   }
 
   return {

@@ -8,6 +8,9 @@ import type { SimulatedDevice } from './simulated-device';
 type App = SimulatedDevice['app'];
 type Target = Pick<AppRecord, 'type' | 'id' | 'clientId'>;
 
+const IS_REACHABLE =
+  "(type = 'client' OR client_id NOT IN (SELECT id FROM records WHERE deleted_at IS NOT NULL))";
+
 /**
  * Makes random edits, each with a unique marker as its value, and tracks what must still exist at the end: every
  * marker that she did not replace or remove while she could see it.
@@ -24,9 +27,11 @@ export function createSimulatedUser(random: Random) {
   }
 
   async function pickRecord<Type extends RecordType>(app: App, type: Type, condition = 'deleted_at IS NULL') {
-    const records = await selectRecords<Type>(app.database, `WHERE type = ? AND ${condition} ORDER BY id`, [
-      type,
-    ]);
+    const records = await selectRecords<Type>(
+      app.database,
+      `WHERE type = ? AND ${condition} AND ${IS_REACHABLE} ORDER BY id`,
+      [type],
+    );
     return records.length > 0 ? random.pickItem(records) : null;
   }
 
@@ -123,12 +128,8 @@ export function createSimulatedUser(random: Random) {
     if (type === 'progressNote') deletedEntryIds.add(entry.id);
   }
 
-  async function deleteOrRestoreClient(app: App, clientId: string) {
-    const isListed = (await findRecord(app.database, { type: 'client', id: clientId })) !== null;
-    await (isListed
-      ? app.writer.deleteRecord({ type: 'client', id: clientId })
-      : app.writer.restoreClient(clientId));
-  }
+  const deleteClient = (app: App, clientId: string) =>
+    app.writer.deleteRecord({ type: 'client', id: clientId });
 
   const actions = [
     editHistory,
@@ -139,11 +140,12 @@ export function createSimulatedUser(random: Random) {
     advanceConsent,
     dismissConflict,
     deleteEntry,
-    deleteOrRestoreClient,
+    deleteClient,
   ];
 
   async function performAction(app: App): Promise<void> {
     const client = await pickRecord(app, 'client', 'TRUE');
+    if (client?.deletedAt) return app.writer.restoreClient(client.id);
     if (client) return random.pickItem(actions)(app, client.id);
     const id = random.nextId();
     await replaceText(app, { type: 'client', id, clientId: id }, 'lastName', { firstName: 'Ana' });

@@ -81,6 +81,16 @@ describe.each(STORAGE_FACTORIES)('consent forms on %s', (_name, createStorage) =
     expect(await pullSignatures()).toEqual(['client-a+null']);
   });
 
+  test('a further edit to a draft keeps the text that lost earlier', async () => {
+    const titleEdit = buildEdit(draft, { title: 'Newer title' }, 2);
+    await fixture.user.pushRecords([draft, buildEdit(draft, { guardianName: 'Rosa' }, 1), titleEdit]);
+    await fixture.user.pushRecords([buildEdit(titleEdit, { title: 'Newest title' }, 3)]);
+    const [form] = await fixture.user.pullAllRecords();
+    expect(form?.data.conflicts).toContainEqual(
+      expect.objectContaining({ field: 'guardianName', value: 'Rosa' }),
+    );
+  });
+
   test('two edited drafts do not merge, and the losing text is kept', async () => {
     await fixture.user.pushRecords([draft, buildEdit(draft, { body: 'Older body.' }, 1)]);
     await fixture.user.pushRecords([buildEdit(draft, { title: 'Newer title' }, 2)]);

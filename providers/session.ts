@@ -1,23 +1,24 @@
-import { type ReactNode, useCallback, useEffect, useState, useSyncExternalStore } from 'react';
+import { useCallback, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 
 import { createRequiredContext } from '~/lib/required-context';
 import { createSession, type Session, type SessionState } from '~/services/account/session';
 import { createTransport } from '~/services/api/transport';
 import type { HandedOverForm } from '~/services/consent/handover';
+import type { Dependencies } from '~/services/dependencies';
 
-import { useDependencies } from './dependencies';
+export const [SessionContext, useSession] = createRequiredContext<Session>('Session');
 
-const [SessionContext, useSession] = createRequiredContext<Session>('Session');
-export { useSession };
-
-export function SessionProvider({ apiUrl, children }: { apiUrl: string; children: ReactNode }) {
-  const dependencies = useDependencies();
-  const [session] = useState(() =>
-    createSession(dependencies, { transport: createTransport(apiUrl), billing: dependencies.billing }),
-  );
-  useEffect(() => void session.restoreSession(), [session]);
-  return <SessionContext value={session}>{children}</SessionContext>;
+/**
+ * Returns null when the build has no server address. Call it once per process, outside React: Android can mount
+ * the root again in the same runtime, and two sessions must never share one database.
+ */
+export function launchSession(dependencies: Dependencies): Session | null {
+  const { apiUrl, billing } = dependencies;
+  if (apiUrl === null) return null;
+  const session = createSession(dependencies, { transport: createTransport(apiUrl), billing });
+  void session.restoreSession();
+  return session;
 }
 
 export function useSessionState(): SessionState {
