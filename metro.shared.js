@@ -7,6 +7,10 @@ const { withNativeWind } = require('nativewind/metro');
 module.exports = function createMetroConfig(projectDirectory) {
   const config = getDefaultConfig(projectDirectory);
   config.resolver.assetExts.push('wasm');
+  // Evaluates each module on first use, which shortens the launch.
+  config.transformer.getTransformOptions = async () => ({
+    transform: { experimentalImportSupport: true, inlineRequires: true },
+  });
   return withNativeWind(config, {
     input: join(__dirname, 'global.css'),
     disableTypeScriptGeneration: true,

@@ -99,7 +99,6 @@ export function AgendaScreen() {
     >
       <List
         items={listDayItems(day)}
-        getKey={(item) => item.id}
         renderItem={(item) => <AppointmentCard item={item} />}
         header={header}
         empty={

@@ -5,6 +5,7 @@ import { TextField } from '~/components/form/text-field';
 import { PhotosField } from '~/components/photos/photos-field';
 import { useRecordFields } from '~/components/records/form-context';
 import { RecordForm } from '~/components/records/record-form';
+import { BelowFold } from '~/components/ui/below-fold';
 import { Button } from '~/components/ui/button';
 import { CopyIcon } from '~/lib/icons';
 import { useLocalizer } from '~/lib/localizer-context';
@@ -60,9 +61,11 @@ function FacialAssessmentFields({ clientId }: { clientId: string }) {
         {...bindField('sensitivity')}
         choices={listChoices(localizer, 'sensitivity', SENSITIVITY_LEVELS)}
       />
-      <LesionFields />
-      <PhotosField clientId={clientId} type="facialAssessment" />
-      <TextField {...bindField('notes')} multiline className="min-h-28" />
+      <BelowFold>
+        <LesionFields />
+        <PhotosField clientId={clientId} type="facialAssessment" />
+        <TextField {...bindField('notes')} multiline className="min-h-28" />
+      </BelowFold>
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import { Keyboard } from 'react-native';
 
 import { getClientPath, navigateTo } from '~/components/shell/routes';
@@ -9,6 +10,7 @@ import { SearchIcon } from '~/lib/icons';
 import { useLocalizer } from '~/lib/localizer-context';
 import { getIndexLetter } from '~/models/client-search';
 import { useClientSearch } from '~/providers/queries';
+import type { ClientSummary } from '~/services/queries/clients';
 
 import { ClientRow } from './client-row';
 import { NoClients } from './no-clients';
@@ -30,6 +32,21 @@ export function ClientResults({
   const trimmedQuery = query.trim();
   const search = useClientSearch(trimmedQuery);
 
+  // Stable, so that a keystroke redraws the rows once, when its results arrive.
+  const renderClient = useCallback(
+    (client: ClientSummary, previous: ClientSummary | undefined) => (
+      <>
+        {(!previous || getIndexLetter(previous) !== getIndexLetter(client)) && (
+          <Heading variant="smallLabel" color="primary" className="pt-3">
+            {getIndexLetter(client)}
+          </Heading>
+        )}
+        <ClientRow client={client} onSelect={onSelect} />
+      </>
+    ),
+    [onSelect],
+  );
+
   function renderEmptyState() {
     if (!search.isSuccess || search.isPlaceholderData) return <QueryPlaceholder query={search} />;
     if (trimmedQuery === '') return <NoClients />;
@@ -45,20 +62,10 @@ export function ClientResults({
   return (
     <List
       items={search.data ?? []}
-      getKey={(client) => client.id}
       scrollResetKey={trimmedQuery}
       empty={renderEmptyState()}
+      renderItem={renderClient}
       onEndReached={() => search.hasNextPage && void search.fetchNextPage({ cancelRefetch: false })}
-      renderItem={(client, previous) => (
-        <>
-          {(!previous || getIndexLetter(previous) !== getIndexLetter(client)) && (
-            <Heading variant="smallLabel" color="primary" className="pt-3">
-              {getIndexLetter(client)}
-            </Heading>
-          )}
-          <ClientRow client={client} onSelect={onSelect} />
-        </>
-      )}
     />
   );
 }

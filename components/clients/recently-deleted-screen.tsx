@@ -58,7 +58,6 @@ export function RecentlyDeletedScreen() {
     <Screen title={t('deleted.title')}>
       <List
         items={query.data ?? []}
-        getKey={(client) => client.id}
         renderItem={(client) => <DeletedClientRow client={client} />}
         empty={query.isSuccess ? emptyState : <QueryPlaceholder query={query} />}
       />

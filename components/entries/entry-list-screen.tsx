@@ -44,7 +44,6 @@ export function EntryListScreen({ clientId, type }: { clientId: string; type: En
     >
       <List
         items={entries}
-        getKey={(entry) => entry.id}
         header={<NameHeading name={getFullName(client.data)} />}
         empty={
           <EmptyState

@@ -8,6 +8,7 @@ import {
   getSectionPath,
   navigateTo,
 } from '~/components/shell/routes';
+import { useHasPainted } from '~/components/ui/below-fold';
 import { Card } from '~/components/ui/card';
 import { FieldList } from '~/components/ui/field-list';
 import { Icon } from '~/components/ui/icon';
@@ -26,6 +27,7 @@ import { DeleteClientButton } from './delete-client-button';
 import { FirstVisitOffer } from './first-visit';
 import { summarizeSection } from './section-summaries';
 
+const FIRST_FRAME_TILE_COUNT = 6;
 const TILE_SECTIONS = SECTION_TYPES.filter((section) => section !== 'client');
 
 function DraftCard({ clientId, draft }: { clientId: string; draft: Draft }) {
@@ -69,6 +71,7 @@ function LatestConsultationCard({ consultation }: { consultation: AppRecord<'con
 export function FileTab({ file }: { file: ClientFile }) {
   const localizer = useLocalizer();
   const { t } = localizer;
+  const hasPainted = useHasPainted();
   const isLocked = useIsEditingLocked();
   const { client, latest, drafts } = file;
   const generalData = listRecordedFields(client, localizer, ['firstName', 'lastName']);
@@ -78,16 +81,13 @@ export function FileTab({ file }: { file: ClientFile }) {
     title: t(`sections.${section}`),
     summary: summarizeSection(section, file, localizer),
     // An empty section opens straight on its form.
-    onPress: () =>
-      navigateTo(
-        latest[section] || isLocked ? getSectionPath(client.id, section) : getFormPath(client.id, section),
-      ),
+    path: latest[section] || isLocked ? getSectionPath(client.id, section) : getFormPath(client.id, section),
   }));
   const exportTile = {
     icon: FileDownIcon,
     title: t('pdf.title'),
     summary: t('pdf.tileSummary'),
-    onPress: () => navigateTo(`${getClientPath(client.id)}/export`),
+    path: `${getClientPath(client.id)}/export`,
   };
 
   return (
@@ -97,14 +97,16 @@ export function FileTab({ file }: { file: ClientFile }) {
         <DraftCard key={`${draft.type}/${draft.recordId}`} clientId={client.id} draft={draft} />
       ))}
       {latest.consultation && <LatestConsultationCard consultation={latest.consultation} />}
-      <TileGrid tiles={[...sectionTiles, exportTile]} />
-      {generalData.length > 0 && (
+      <TileGrid
+        tiles={hasPainted ? [...sectionTiles, exportTile] : sectionTiles.slice(0, FIRST_FRAME_TILE_COUNT)}
+      />
+      {hasPainted && generalData.length > 0 && (
         <>
           <Heading className="mt-2">{t('sections.client')}</Heading>
           <FieldList fields={generalData} />
         </>
       )}
-      <DeleteClientButton client={client} />
+      {hasPainted && <DeleteClientButton client={client} />}
     </>
   );
 }

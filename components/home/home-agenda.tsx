@@ -31,13 +31,13 @@ function HomeTiles({ clientCount, upcomingCount }: { clientCount: number; upcomi
           icon: UsersIcon,
           title: t('clients.title'),
           summary: t('home.files', { count: clientCount, total: formatNumber(clientCount) }),
-          onPress: () => navigateTo('/clients'),
+          path: '/clients',
         },
         {
           icon: CalendarDaysIcon,
           title: t('sections.appointment'),
           summary: t('home.upcoming', { total: upcomingCount, days: UPCOMING_DAYS }),
-          onPress: () => navigateTo('/appointments'),
+          path: '/appointments',
         },
       ]}
     />
@@ -83,7 +83,6 @@ export function HomeAgenda() {
   return (
     <List
       items={overview?.items ?? []}
-      getKey={(item) => item.id}
       empty={renderEmptyState()}
       header={
         <View className="gap-3 pt-2">

@@ -7,6 +7,7 @@ import { TextField } from '~/components/form/text-field';
 import { useRecordFields } from '~/components/records/form-context';
 import type { FormFlowProps } from '~/components/records/record-editor';
 import { RecordForm } from '~/components/records/record-form';
+import { BelowFold } from '~/components/ui/below-fold';
 import { Chip } from '~/components/ui/chip';
 import { useLocalizer } from '~/lib/localizer-context';
 import {
@@ -63,14 +64,16 @@ function MedicalHistoryFields() {
         appearance="chips"
         isRequired
       />
-      <MultiChoiceField
-        {...bindField('conditions')}
-        choices={listChoices(localizer, 'conditions', conditions)}
-      />
-      <NoneKnownChip question="conditions" />
-      <TextField {...bindField('otherConditions')} multiline />
-      <TextField {...bindField('surgeries')} multiline />
-      <TextField {...bindField('notes')} multiline className="min-h-28" />
+      <BelowFold>
+        <MultiChoiceField
+          {...bindField('conditions')}
+          choices={listChoices(localizer, 'conditions', conditions)}
+        />
+        <NoneKnownChip question="conditions" />
+        <TextField {...bindField('otherConditions')} multiline />
+        <TextField {...bindField('surgeries')} multiline />
+        <TextField {...bindField('notes')} multiline className="min-h-28" />
+      </BelowFold>
     </>
   );
 }

@@ -8,6 +8,7 @@ import { useLocalizer } from '~/lib/localizer-context';
 import { MAX_PHOTOS_PER_ASSESSMENT } from '~/models/media';
 import { useDependencies } from '~/providers/dependencies';
 import { usePhotoLibrary } from '~/providers/media';
+import { waitForAll } from '~/services/promises';
 
 /** Adds camera and library files to the enclosing assessment form, and removes them. */
 export function useFormPhotos(clientId: string) {
@@ -35,8 +36,7 @@ export function useFormPhotos(clientId: string) {
     excessUris.forEach((uri) => files.deleteTemporaryFile(uri));
     if (excessUris.length > 0) showToast(t('photos.limit', { limit: MAX_PHOTOS_PER_ASSESSMENT }), 'error');
     const imports = temporaryUris.slice(0, freeSlotCount).map((uri) => enqueueWork(() => addPhoto(uri)));
-    await Promise.allSettled(imports);
-    await Promise.all(imports);
+    await waitForAll(imports);
   }
 
   const recoverInterruptedPicks = useEffectEvent(

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { getClientPath, getFormPath, navigateTo } from '~/components/shell/routes';
 import { QueryPlaceholder } from '~/components/shell/status-screens';
 import { EditButton } from '~/components/subscription/edit-buttons';
+import { BelowFold } from '~/components/ui/below-fold';
 import { Button } from '~/components/ui/button';
 import { EmptyState } from '~/components/ui/empty-state';
 import { Heading } from '~/components/ui/text';
@@ -55,7 +56,11 @@ export function ProgressTab({ file: { client, measurements } }: { file: ClientFi
           <SideBySideView pair={defaultPair} size="thumbnail" />
         </View>
       )}
-      {firstFacial && latestFacial && <FacialProgress first={firstFacial.data} latest={latestFacial.data} />}
+      {firstFacial && latestFacial && (
+        <BelowFold>
+          <FacialProgress first={firstFacial.data} latest={latestFacial.data} />
+        </BelowFold>
+      )}
     </>
   );
 }

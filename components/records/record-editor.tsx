@@ -71,6 +71,8 @@ export function RecordEditor<Type extends RecordType>(props: RecordEditorProps<T
     resolver: createResolver(validateValues, localizer),
     shouldFocusError: false,
   });
+  // Fields subscribe to their own state. A stable context keeps one change from redrawing them all.
+  const [formMethods] = useState(() => ({ ...form }));
   const draft = useDraft(form, subject, baseline);
   const { runAction, errorMessage } = useAction({ hasInlineError: true });
   // The work can outlast the form, as when she goes back while a photo is being encoded.
@@ -120,7 +122,7 @@ export function RecordEditor<Type extends RecordType>(props: RecordEditorProps<T
   );
 
   return (
-    <FormProvider {...form}>
+    <FormProvider {...formMethods}>
       <FormScreen title={title} footer={footer}>
         {props.header}
         <DraftLine status={draft.status} resumedAt={resumedDraft?.updatedAt} onDiscard={discardDraft} />

@@ -1,12 +1,16 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { type ReactElement, type ReactNode, useCallback, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 
 import { CONTENT_COLUMN } from '~/lib/theme';
 
+/** How far beyond the screen rows are kept drawn. Each such row is redrawn on every keystroke of a search. */
+const DRAW_DISTANCE = 120;
+
+const getItemId = (item: { id: string }) => item.id;
+
 interface ListProps<Item> {
   items: Item[];
-  getKey: (item: Item) => string;
   /** `previousItem` lets a row start a section. */
   renderItem: (item: Item, previousItem: Item | undefined) => ReactElement;
   header?: ReactNode;
@@ -17,9 +21,8 @@ interface ListProps<Item> {
 }
 
 /** A recycling list in the screen's content column. */
-export function List<Item>({
+export function List<Item extends { id: string }>({
   items,
-  getKey,
   renderItem,
   header,
   empty,
@@ -28,16 +31,21 @@ export function List<Item>({
 }: ListProps<Item>) {
   const listRef = useRef<FlashListRef<Item>>(null);
   useEffect(() => listRef.current?.scrollToTop(), [scrollResetKey]);
+  const renderRow = useCallback(
+    ({ item, index }: { item: Item; index: number }) => (
+      <View style={CONTENT_COLUMN}>{renderItem(item, items[index - 1])}</View>
+    ),
+    [items, renderItem],
+  );
 
   return (
     <FlashList
       ref={listRef}
       tabIndex={0}
       data={items}
-      keyExtractor={getKey}
-      renderItem={({ item, index }) => (
-        <View style={CONTENT_COLUMN}>{renderItem(item, items[index - 1])}</View>
-      )}
+      keyExtractor={getItemId}
+      drawDistance={DRAW_DISTANCE}
+      renderItem={renderRow}
       ListHeaderComponent={<View style={CONTENT_COLUMN}>{header}</View>}
       ListFooterComponent={
         <View className="pb-6" style={CONTENT_COLUMN}>

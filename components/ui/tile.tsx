@@ -1,3 +1,5 @@
+import { router } from 'expo-router';
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import type { IconComponent } from '~/lib/icons';
@@ -11,21 +13,43 @@ export interface TileContent {
   icon: IconComponent;
   title: string;
   summary: string;
-  onPress: () => void;
+  /** The route that the tile opens. */
+  path: string;
 }
 
+const Tile = memo(function Tile({
+  icon,
+  title,
+  summary,
+  path,
+  isCompact,
+}: TileContent & { isCompact: boolean }) {
+  const texts = (
+    <>
+      <Text variant="label" className={isCompact ? undefined : 'mt-1'}>
+        {title}
+      </Text>
+      <Text variant="small">{summary}</Text>
+    </>
+  );
+  return (
+    <Card
+      isTinted
+      onPress={() => router.navigate(path)}
+      className={isCompact ? 'w-full flex-row items-center gap-3 px-3.5' : 'grow basis-[40%] px-3.5'}
+    >
+      <Icon icon={icon} size={22} />
+      {isCompact ? <View className="flex-1">{texts}</View> : texts}
+    </Card>
+  );
+});
+
 export function TileGrid({ tiles }: { tiles: TileContent[] }) {
-  const sizeClasses = useIsCompact() ? 'w-full' : 'grow basis-[40%]';
+  const isCompact = useIsCompact();
   return (
     <View className="flex-row flex-wrap gap-2.5">
-      {tiles.map(({ icon, title, summary, onPress }) => (
-        <Card key={title} isTinted onPress={onPress} className={`px-3.5 ${sizeClasses}`}>
-          <Icon icon={icon} size={22} />
-          <Text variant="label" className="mt-1">
-            {title}
-          </Text>
-          <Text variant="small">{summary}</Text>
-        </Card>
+      {tiles.map((tile) => (
+        <Tile key={tile.title} {...tile} isCompact={isCompact} />
       ))}
     </View>
   );

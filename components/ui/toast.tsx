@@ -11,6 +11,9 @@ import { Text } from './text';
 /** Keeps a toast above the screen's primary button. */
 const FOOTER_CLEARANCE = 92;
 
+/** Lets the screen that follows an action draw before the toast starts to animate. */
+const ENTRANCE_DELAY_MS = 350;
+
 function renderToast({ type, text1 }: ToastConfigParams<unknown>) {
   if (!text1) return null;
   const isError = type === 'error';
@@ -28,7 +31,10 @@ function renderToast({ type, text1 }: ToastConfigParams<unknown>) {
 }
 
 export function showToast(message: string, type: 'success' | 'error' = 'success'): void {
-  Toast.show({ type, text1: message, visibilityTime: type === 'error' ? 6000 : 2000 });
+  setTimeout(
+    () => Toast.show({ type, text1: message, visibilityTime: type === 'error' ? 6000 : 2000 }),
+    ENTRANCE_DELAY_MS,
+  );
   AccessibilityInfo.announceForAccessibility(message);
 }
 

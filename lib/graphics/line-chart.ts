@@ -7,6 +7,7 @@ export const CHART_HEIGHT = 140;
 const PLOT = { top: 28, bottom: 98, axis: 114, sideMargin: 24 };
 const AVERAGE_GLYPH_WIDTH_EM = 0.56;
 const LABEL_GAP = 8;
+const MAX_MARKED_POINTS = 16;
 
 interface ChartOptions {
   width: number;
@@ -74,19 +75,21 @@ export function drawLineChart(series: SeriesPoint[], options: ChartOptions) {
   const { width, formatValue, formatDate } = options;
   const points = layOutPoints(series, width);
   const line = points.map(({ x, y }) => `${x} ${y}`).join('L');
-  const dotRadius = points.length > 20 ? 2 : 4.5;
+  // A long series keeps its whole line, but only every nth point and the last get a dot and labels.
+  const stride = Math.ceil(points.length / MAX_MARKED_POINTS);
+  const markedPoints = points.filter((_, index) => index % stride === 0 || index === points.length - 1);
 
   return markup`<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${width} ${CHART_HEIGHT}">
     <path d="M${line}V${PLOT.axis}H${points[0]?.x}Z" fill="${colors.tile}"/>
     <path d="M0 ${PLOT.axis}H${width}" stroke="${colors.border}"/>
     <path d="M${line}" fill="none" stroke="${colors.primary}" stroke-width="2.5" stroke-linejoin="round"/>
-    ${points.map(({ x, y }) => markup`<circle cx="${x}" cy="${y}" r="${dotRadius}" fill="${colors.primary}"/>`)}
+    ${markedPoints.map(({ x, y }) => markup`<circle cx="${x}" cy="${y}" r="4.5" fill="${colors.primary}"/>`)}
     ${drawLabels(
-      points.map(({ x, y, value }) => ({ x, y: y - 11, text: formatValue(value) })),
+      markedPoints.map(({ x, y, value }) => ({ x, y: y - 11, text: formatValue(value) })),
       options,
     )}
     ${drawLabels(
-      points.map(({ x, date }) => ({ x, y: PLOT.axis + 20, text: formatDate(date) })),
+      markedPoints.map(({ x, date }) => ({ x, y: PLOT.axis + 20, text: formatDate(date) })),
       options,
     )}
   </svg>`;

@@ -68,6 +68,8 @@ export const pushRequestSchema = z.object({
   writerId: recordId.optional(),
   /** The epoch that the versions and bases belong to. If it is outdated, the server applies nothing. */
   epoch: recordId.optional(),
+  /** The device's pull cursor. With it, the reply says whether a pull would return anything. */
+  since: z.int().min(0).optional(),
 });
 
 export const pullRequestSchema = z.object({
@@ -102,6 +104,8 @@ interface SyncResponse {
 export interface PushResponse extends SyncResponse {
   /** In the order of the pushed records. */
   results: PushResult[];
+  /** True when a pull from `since` would return no record, so that the device can omit it. */
+  isUpToDate?: boolean;
 }
 
 export interface PullResponse extends SyncResponse {

@@ -15,6 +15,7 @@ import type { ServerContext } from '../context';
 import type { AccountTransaction } from '../store/store';
 import { applyRecord, preserveSignedCopy } from './apply-record';
 import { createChangeSet } from './change-set';
+import { pullRecords } from './pull';
 
 /** A push repeated later than this is merged again, which at worst reports a conflict with itself. */
 const PUSH_ID_RETENTION_DAYS = 90;
@@ -95,15 +96,19 @@ async function applyPush(
 }
 
 /** Applies a batch in one transaction. The reply is sent only after the commit. */
-export function pushRecords(
-  { store, clock }: ServerContext,
+export async function pushRecords(
+  context: ServerContext,
   accountId: string,
   request: UnvalidatedPushRequest,
 ): Promise<PushResponse> {
-  return store.withAccountLock(accountId, async (transaction) => {
+  const { store, clock } = context;
+  const response = await store.withAccountLock(accountId, async (transaction) => {
     const { epoch } = transaction.account;
     const isEpochOutdated = request.epoch !== undefined && request.epoch !== epoch;
     const results = isEpochOutdated ? [] : await applyPush(transaction, request, clock.now());
     return { results, epoch, serverTime: clock.now().toISOString() };
   });
+  if (request.since === undefined) return response;
+  const page = await pullRecords(context, accountId, { since: request.since, writerId: request.writerId });
+  return { ...response, isUpToDate: page.records.length === 0 && !page.hasMore };
 }

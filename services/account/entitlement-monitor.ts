@@ -5,8 +5,8 @@ import type { Instant } from '~/models/dates';
 import { type Entitlement, getTrialDaysLeft, resolveEntitlement } from '~/models/entitlement';
 import type { Billing } from '~/services/billing';
 import type { Platform, Unsubscribe } from '~/services/platform';
+import { rejectAfterTimeout } from '~/services/promises';
 import { createTaskQueue } from '~/services/task-queue';
-import { rejectAfterTimeout } from '~/services/timeout';
 
 const STORE_TIMEOUT_MS = 15_000;
 

@@ -2,6 +2,19 @@ import { createTaskQueue } from '~/services/task-queue';
 
 import { MIGRATIONS } from './migrations';
 
+const CONNECTION_SETTINGS = `
+  PRAGMA page_size = 16384;
+  -- The app has one connection, so it needs no lock per transaction and no shared memory.
+  PRAGMA locking_mode = EXCLUSIVE;
+  PRAGMA journal_mode = WAL;
+  -- A commit survives a power loss.
+  PRAGMA synchronous = FULL;
+  -- The content of purged records is overwritten.
+  PRAGMA secure_delete = ON;
+  -- Each page of a large sync touches most index pages. These keep them cached and checkpoint them less often.
+  PRAGMA cache_size = -10000;
+  PRAGMA wal_autocheckpoint = 2500`;
+
 export type SqlValue = string | number | null;
 
 export interface SqlReader {
@@ -64,10 +77,7 @@ async function applyMigrations(connection: SqlConnection): Promise<void> {
 export async function openDatabase(driver: DatabaseDriver, fileName: string): Promise<Database> {
   const connection = await driver.openConnection(fileName);
   try {
-    // FULL makes a commit survive a power loss. secure_delete overwrites the content of purged records.
-    await connection.executeScript(
-      'PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA secure_delete = ON',
-    );
+    await connection.executeScript(CONNECTION_SETTINGS);
     await applyMigrations(connection);
   } catch (error) {
     await connection.close();

@@ -51,6 +51,9 @@ const MIGRATION_1 = `
   );
   CREATE INDEX unsent_media ON media (upload_state) WHERE upload_state <> 'uploaded';
 
+  -- Unanswered push batches. Each covers the dirty records after the previous one, through last_row_id.
+  CREATE TABLE outbox (last_row_id INTEGER PRIMARY KEY, batch TEXT NOT NULL);
+
   CREATE TABLE metadata (key TEXT PRIMARY KEY, value TEXT NOT NULL)
 `;
 

@@ -5,7 +5,7 @@ import SignatureCanvas, { type SignatureViewRef } from 'react-native-signature-c
 import { colors } from '~/lib/theme';
 import { hasEnoughInk, type Stroke } from '~/models/consent';
 import type { SignaturePadProps } from '~/services/dependencies';
-import { rejectAfterTimeout } from '~/services/timeout';
+import { rejectAfterTimeout } from '~/services/promises';
 
 const REPLY_TIMEOUT_MS = 10_000;
 

@@ -1,4 +1,4 @@
-import { rejectAfterTimeout } from '~/services/timeout';
+import { rejectAfterTimeout } from '~/services/promises';
 
 import { buildPdfSource, type ExportContext, type ExportRequest } from './build-pdf-source';
 import { type Paper, selectPaper } from './paper';

@@ -75,7 +75,7 @@ export async function readClientVisits(
   now: Date,
 ): Promise<ClientVisits> {
   const [visits] = await reader.query<ClientVisits>(
-    `SELECT ${VISIT_COLUMNS} FROM (SELECT ?2 AS id) AS client`,
+    `SELECT ${VISIT_COLUMNS} FROM records AS client WHERE client.id = ?2 AND client.type = 'client'`,
     [now.toISOString(), clientId],
   );
   return visits ?? { lastVisitAt: null, nextAppointmentAt: null };

@@ -2,7 +2,7 @@ import { serializeRecordKey } from '~/models/records';
 import type { PushedRecord, PushResult, SyncRecord } from '~/models/sync/wire';
 import type { SqlExecutor } from '~/services/db/database';
 
-import { clearOutbox, type PushBatch } from './outbox';
+import { type PushBatch, removeBatch } from './outbox';
 import { rescueLosingContent } from './rescue-edits';
 
 interface Acknowledgement {
@@ -62,6 +62,6 @@ export async function acknowledgeBatch(
     );
   }
 
-  await clearOutbox(transaction);
+  await removeBatch(transaction, batch);
   return results.flatMap(({ record, copies = [] }) => (record ? [record, ...copies] : copies));
 }

@@ -1,4 +1,5 @@
 import type { PullResponse } from '~/models/sync/wire';
+import { waitForAll } from '~/services/promises';
 
 import { pushDirtyRecords } from './push';
 import { commitRemoteRecords } from './remote-records';
@@ -23,14 +24,16 @@ async function commitPage(context: SyncContext, page: PullResponse): Promise<boo
 /** Pulls up to the server's latest version. Returns false if it stopped because the epoch has changed. */
 async function pullRecords(context: SyncContext, onProgress: (fraction: number) => void): Promise<boolean> {
   const { api, database, clock, writerId } = context;
-  let since = (await readSyncState(database)).cursor;
-  for (;;) {
-    const page = await clock.calibrateWith(api.pullRecords({ since, writerId }));
-    if (!(await commitPage(context, page))) return false;
-    if (!page.hasMore) return true;
+  const fetchPage = (since: number) => clock.calibrateWith(api.pullRecords({ since, writerId }));
+  let page = await fetchPage((await readSyncState(database)).cursor);
+  while (page.hasMore) {
+    // The next page downloads while this one is stored.
+    const [nextPage, isCommitted] = await waitForAll([fetchPage(page.version), commitPage(context, page)]);
+    if (!isCommitted) return false;
     onProgress(page.version / page.latestVersion);
-    since = page.version;
+    page = nextPage;
   }
+  return commitPage(context, page);
 }
 
 /** Pushes, then pulls. A new epoch makes every record dirty, so both are then repeated. */
@@ -40,7 +43,7 @@ export async function syncRecords(
 ): Promise<void> {
   let isComplete = false;
   while (!isComplete) {
-    await pushDirtyRecords(context);
-    isComplete = await pullRecords(context, onPullProgress);
+    const isUpToDate = await pushDirtyRecords(context);
+    isComplete = isUpToDate || (await pullRecords(context, onPullProgress));
   }
 }

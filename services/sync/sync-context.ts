@@ -14,6 +14,8 @@ export interface SyncContext {
   changes: Emitter<ChangeEvent>;
   clock: ServerClock;
   createId: () => string;
+  /** Defaults to the server's limit. */
+  maxPushRecords?: number;
   /**
    * Keeps this device's own pushes out of its pulls. It is new at each launch, so that a database restored
    * from a phone backup still receives what the device wrote after that backup.

@@ -67,6 +67,8 @@ export async function runSync(context: SyncContext, control: RunControl): Promis
     await uploadFiles(context, control);
     await downloadFiles(context, control);
   } finally {
+    // The next launch would have to replay a long log, and the log can still hold purged content.
+    await database.query('PRAGMA wal_checkpoint(TRUNCATE)');
     status.setState(await readPendingCounts(database));
   }
 }

@@ -38,12 +38,10 @@ test('clients are sorted by last name, regardless of case and accents', async ()
 test('search agrees with a letter-by-letter comparison', async () => {
   const plainLetters = { a: 'a', Á: 'a', 'a\u0301': 'a', n: 'n', ñ: 'n', U: 'u', ü: 'u', '%': '%', _: '_' };
   const buildWord = (maxLength: number) =>
-    fc
-      .array(fc.constantFrom(...Object.keys(plainLetters)), { minLength: 1, maxLength })
-      .map((letters) => ({
-        typed: letters.join(''),
-        plain: letters.map((letter) => plainLetters[letter]).join(''),
-      }));
+    fc.array(fc.constantFrom(...Object.keys(plainLetters)), { minLength: 1, maxLength }).map((letters) => ({
+      typed: letters.join(''),
+      plain: letters.map((letter) => plainLetters[letter]).join(''),
+    }));
   storage = await openTestStorage();
   const clients = [];
   for (const names of fc.sample(fc.tuple(buildWord(6), buildWord(6)), { seed: 1, numRuns: 80 })) {

@@ -9,6 +9,7 @@ let sync: SyncService;
 
 beforeEach(async () => {
   jest.useFakeTimers();
+
   pullRecords.mockReset();
   const storage = await openTestStorage();
   sync = await createSyncService({

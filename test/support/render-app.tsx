@@ -6,6 +6,7 @@ import { getMockContext } from 'expo-router/testing-library';
 import { useImperativeHandle } from 'react';
 
 import { AppProviders } from '~/components/shell/app-providers';
+import type { Account } from '~/services/account/account';
 import { createSession } from '~/services/account/session';
 import { storeProfessional, storeTokens } from '~/services/account/stored-session';
 import { ApiError } from '~/services/api/api-error';

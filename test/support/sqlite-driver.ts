@@ -1,5 +1,6 @@
 import { rmSync } from 'node:fs';
 import { join } from 'node:path';
+import { setImmediate as waitForImmediate } from 'node:timers/promises';
 
 import Sqlite from 'better-sqlite3';
 
@@ -21,7 +22,11 @@ export function createSqliteDriver(directory?: string): DatabaseDriver {
         query: async <Row>(sql: string, parameters: SqlValue[] = []) =>
           sqlite.prepare(sql).all(toBindings(sql, parameters)) as Row[],
         execute: async (sql, parameters = []) => void sqlite.prepare(sql).run(toBindings(sql, parameters)),
-        executeScript: async (sql) => void sqlite.exec(sql),
+        async executeScript(sql) {
+          // Like expo-sqlite, disk access lets the event loop run, so that a pending request is sent meanwhile.
+          if (directory) await waitForImmediate();
+          sqlite.exec(sql);
+        },
         close: async () => void sqlite.close(),
       };
     },

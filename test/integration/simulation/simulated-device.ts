@@ -73,6 +73,7 @@ export async function createSimulatedDevice({ context, accountId, files }: Simul
       changes,
       clock,
       isNewAccount: false,
+      maxPushRecords: 2,
     });
     return {
       database,

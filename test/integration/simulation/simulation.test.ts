@@ -20,8 +20,9 @@ async function syncWithFaults(
   const { conditions } = device;
   conditions.faultProbability = 0.08;
   conditions.duringCall = async () => {
+    await device.app.database.query('SELECT 1');
     conditions.faultProbability = 0;
-    if (random.nextBoolean(0.15)) await performAction();
+    if (!conditions.hasCrashed && random.nextBoolean(0.15)) await performAction();
     conditions.faultProbability = 0.08;
   };
   await device.app.sync.syncNow();

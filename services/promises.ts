@@ -4,3 +4,9 @@ export function rejectAfterTimeout<Result>(task: Promise<Result>, timeoutMs: num
     void task.then(resolve, reject).finally(() => clearTimeout(timer));
   });
 }
+
+/** Like Promise.all, but it rejects only after every task has settled, so that none outlives the caller. */
+export async function waitForAll<const Tasks extends readonly Promise<unknown>[]>(tasks: Tasks) {
+  await Promise.allSettled(tasks);
+  return Promise.all(tasks);
+}
