@@ -9,6 +9,7 @@ import { BelowFold } from '~/components/ui/below-fold';
 import { Button } from '~/components/ui/button';
 import { CopyIcon } from '~/lib/icons';
 import { useLocalizer } from '~/lib/localizer-context';
+import type { RecordData } from '~/models/records';
 import { HYDRATION_LEVELS, SENSITIVITY_LEVELS, SKIN_TYPES } from '~/models/records/facial-assessment';
 import { useClientRecords } from '~/providers/queries';
 import { listChoices } from '~/services/describe/options';
@@ -26,11 +27,9 @@ const COPIED_FIELDS = [
   'lesionMarks',
 ] as const;
 
-function StartFromLastButton({ clientId }: { clientId: string }) {
+function StartFromLastButton({ lastAssessment }: { lastAssessment: RecordData<'facialAssessment'> }) {
   const { t, formatShortDate } = useLocalizer();
   const { form } = useRecordFields('facialAssessment');
-  const lastAssessment = useClientRecords(clientId, 'facialAssessment').data?.[0]?.data;
-  if (!lastAssessment) return null;
   return (
     <Button
       variant="secondary"
@@ -72,9 +71,10 @@ function FacialAssessmentFields({ clientId }: { clientId: string }) {
 
 export function FacialAssessmentForm({ recordId = null, ...props }: EntryFormProps) {
   const { today } = useLocalizer();
+  const lastAssessment = useClientRecords(props.clientId, 'facialAssessment').data?.[0]?.data;
   return (
     <RecordForm {...props} type="facialAssessment" recordId={recordId} defaults={{ date: today }}>
-      {recordId === null && <StartFromLastButton clientId={props.clientId} />}
+      {recordId === null && lastAssessment && <StartFromLastButton lastAssessment={lastAssessment} />}
       <FacialAssessmentFields clientId={props.clientId} />
     </RecordForm>
   );

@@ -9,7 +9,7 @@ import { RecordForm } from '~/components/records/record-form';
 import { getEntryPath } from '~/components/shell/routes';
 import type { AppRecord } from '~/models/records';
 import { useDependencies } from '~/providers/dependencies';
-import { useClientRecords } from '~/providers/queries';
+import { useClientRecords, useRecord } from '~/providers/queries';
 
 import { CourseField } from './course-field';
 import { LastSessionCard } from './last-session-card';
@@ -28,7 +28,6 @@ function ConsultationFields({
   const otherConsultations = consultations.filter((consultation) => consultation.id !== id);
   return (
     <>
-      {!record && <HistoryReviewPrompt clientId={clientId} />}
       {!record && <LastSessionCard consultations={otherConsultations} />}
       <DateTimeField {...bindField('at')} />
       <TextField {...bindField('reason')} multiline />
@@ -43,6 +42,7 @@ function ConsultationFields({
 
 export function ConsultationForm({ clientId, recordId = null, params }: EntryFormProps) {
   const { clock } = useDependencies();
+  const history = useRecord('medicalHistory', clientId).data;
   const { data: consultations = [] } = useClientRecords(clientId, 'consultation');
   return (
     <RecordForm
@@ -56,6 +56,9 @@ export function ConsultationForm({ clientId, recordId = null, params }: EntryFor
           : undefined
       }
     >
+      {recordId === null && history !== undefined && (
+        <HistoryReviewPrompt clientId={clientId} history={history} />
+      )}
       <ConsultationFields clientId={clientId} consultations={consultations} />
     </RecordForm>
   );

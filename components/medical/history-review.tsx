@@ -12,7 +12,6 @@ import { isReviewDue } from '~/models/medical-alert';
 import type { AppRecord } from '~/models/records';
 import { useAccount } from '~/providers/account';
 import { useCurrentTime } from '~/providers/current-time';
-import { useRecord } from '~/providers/queries';
 
 type History = AppRecord<'medicalHistory'>;
 
@@ -43,10 +42,8 @@ function StillCorrectButton({ history }: { history: History }) {
 }
 
 /** Says when the history was last reviewed. */
-export function HistoryReviewStatus({ clientId }: { clientId: string }) {
+export function HistoryReviewStatus({ history }: { history: History }) {
   const localizer = useLocalizer();
-  const history = useRecord('medicalHistory', clientId).data;
-  if (!history) return null;
   return (
     <Card isTinted className="flex-row flex-wrap items-center justify-between gap-x-3 py-1.5">
       <Text>{describeReview(history, localizer)}</Text>
@@ -56,12 +53,11 @@ export function HistoryReviewStatus({ clientId }: { clientId: string }) {
 }
 
 /** Asks for the history when there is none, or when its review is due. */
-export function HistoryReviewPrompt({ clientId }: { clientId: string }) {
+export function HistoryReviewPrompt({ clientId, history }: { clientId: string; history: History | null }) {
   const localizer = useLocalizer();
   const { t } = localizer;
   const now = useCurrentTime();
-  const history = useRecord('medicalHistory', clientId).data;
-  if (history === undefined || (history && !isReviewDue(history.data, now))) return null;
+  if (history && !isReviewDue(history.data, now)) return null;
   return (
     <Notice
       tone="caution"

@@ -19,6 +19,7 @@ import {
   PREGNANCY_STATUSES,
 } from '~/models/records/medical-history';
 import { useAccount } from '~/providers/account';
+import { useRecord } from '~/providers/queries';
 import { listChoices } from '~/services/describe/options';
 
 import { HistoryReviewStatus } from './history-review';
@@ -80,6 +81,7 @@ function MedicalHistoryFields() {
 
 export function MedicalHistoryForm({ clientId, ...flow }: FormFlowProps & { clientId: string }) {
   const { clock } = useAccount();
+  const history = useRecord('medicalHistory', clientId).data;
   return (
     <RecordForm
       {...flow}
@@ -88,7 +90,7 @@ export function MedicalHistoryForm({ clientId, ...flow }: FormFlowProps & { clie
       recordId={clientId}
       getChangesOnSave={() => ({ reviewedAt: clock.now().toISOString() })}
     >
-      <HistoryReviewStatus clientId={clientId} />
+      {history && <HistoryReviewStatus history={history} />}
       <MedicalHistoryFields />
     </RecordForm>
   );

@@ -19,16 +19,18 @@ import { useRecord } from '~/providers/queries';
 
 import { RoutineStepCard } from './routine-step-card';
 
+interface SavedRoutineProps {
+  clientId: string;
+  savedSteps: RoutineStep[];
+}
+
 /** The sheet is printed from the saved routine, so it is offered only while the form matches it. */
 function ShareRoutineButton({
   clientId,
+  savedSteps,
   displayedSteps,
-}: {
-  clientId: string;
-  displayedSteps?: RoutineStep[];
-}) {
+}: SavedRoutineProps & { displayedSteps?: RoutineStep[] }) {
   const { t } = useLocalizer();
-  const savedSteps = useRecord('skincareRoutine', clientId).data?.data.steps ?? [];
   if (savedSteps.length === 0) return null;
   const isSaved = isJsonEqual(savedSteps, displayedSteps ?? savedSteps);
   return (
@@ -40,7 +42,7 @@ function ShareRoutineButton({
   );
 }
 
-function RoutineSummary({ clientId }: { clientId: string }) {
+function RoutineSummary({ clientId, savedSteps }: SavedRoutineProps) {
   const steps = useWatch({ control: useRecordFields('skincareRoutine').form.control, name: 'steps' });
   const history = useRecord('medicalHistory', clientId).data?.data;
   return (
@@ -51,7 +53,7 @@ function RoutineSummary({ clientId }: { clientId: string }) {
           listFindings({ history, routine: { ...getBlankData('skincareRoutine'), steps } }),
         )}
       />
-      <ShareRoutineButton clientId={clientId} displayedSteps={steps} />
+      <ShareRoutineButton clientId={clientId} savedSteps={savedSteps} displayedSteps={steps} />
     </>
   );
 }
@@ -113,15 +115,16 @@ function RoutineSteps() {
 }
 
 export function RoutineForm({ clientId, ...flow }: FormFlowProps & { clientId: string }) {
+  const savedSteps = useRecord('skincareRoutine', clientId).data?.data.steps ?? [];
   return (
     <RecordForm
       {...flow}
       type="skincareRoutine"
       clientId={clientId}
       recordId={clientId}
-      readOnlyActions={<ShareRoutineButton clientId={clientId} />}
+      readOnlyActions={<ShareRoutineButton clientId={clientId} savedSteps={savedSteps} />}
     >
-      <RoutineSummary clientId={clientId} />
+      <RoutineSummary clientId={clientId} savedSteps={savedSteps} />
       <RoutineSteps />
     </RecordForm>
   );

@@ -24,7 +24,8 @@ export function Select({ label, choices, value, onChange }: SelectProps) {
   return (
     <SelectPrimitive.Root value={selected} onValueChange={(choice) => choice && onChange(choice.value)}>
       <SelectPrimitive.Trigger
-        role="combobox"
+        // In a browser the primitive adds this attribute, which a button must not have.
+        aria-autocomplete={undefined}
         onPressIn={() => Keyboard.dismiss()}
         aria-label={selected.label ? `${label}: ${selected.label}` : label}
         className={`${INPUT_FRAME_CLASSES} py-1 active:bg-muted`}

@@ -5,9 +5,12 @@ import { join } from 'node:path';
 
 import { findFreePort } from './network';
 
+export function findPostgresProgram(name: string): string {
+  return join(execFileSync('pg_config', ['--bindir'], { encoding: 'utf8' }).trim(), name);
+}
+
 /** Starts a temporary cluster with the PostgreSQL installation that `pg_config` names. */
 export async function startPostgresCluster() {
-  const binaryDirectory = execFileSync('pg_config', ['--bindir'], { encoding: 'utf8' }).trim();
   const directory = mkdtempSync(join(tmpdir(), 'lozana-postgres-'));
   const port = await findFreePort();
   chmodSync(directory, 0o777);
@@ -17,7 +20,7 @@ export async function startPostgresCluster() {
     const prefix = process.getuid?.() === 0 ? ['runuser', '-u', 'postgres', '--'] : [];
     const [command, ...commandArguments] = [
       ...prefix,
-      join(binaryDirectory, name),
+      findPostgresProgram(name),
       '-D',
       join(directory, 'data'),
       ...options,

@@ -18,12 +18,14 @@ export const dropRequest: Interceptor = () => Promise.reject(new ApiError('unrea
 
 /** The app without its screens: the real session, storage and sync, with a network that the test can intercept. */
 export function createTestDevice(apiUrl: string, billing: Billing | null = null) {
-  const platform = createTestPlatform(createTemporaryDirectory());
+  const databaseDirectory = createTemporaryDirectory();
+  const platform = createTestPlatform(databaseDirectory);
   const httpTransport = createTransport(apiUrl);
   const transport = ((request) => device.intercept(request, () => httpTransport(request))) as Transport;
 
   const device = {
     platform,
+    databaseDirectory,
     intercept: forwardRequest,
     session: createSession(platform, { transport, billing }),
     ...createRecordFactory(() => device.getAccount().writer),
