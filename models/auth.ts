@@ -5,7 +5,7 @@ import { isEmailAddress, requireText, shortText, withIssueCode } from '~/models/
 
 export const TRIAL_DAYS = 14;
 export const PASSWORD_MIN_LENGTH = 8;
-export const PASSWORD_MAX_LENGTH = 200;
+const PASSWORD_MAX_LENGTH = 200;
 export const RESET_CODE_LENGTH = 8;
 export const RESET_CODE_TTL_MINUTES = 15;
 

@@ -33,7 +33,6 @@ export { default as ImagesIcon } from 'lucide-react-native/icons/images';
 export { default as LockIcon } from 'lucide-react-native/icons/lock';
 export { default as LogOutIcon } from 'lucide-react-native/icons/log-out';
 export { default as MailIcon } from 'lucide-react-native/icons/mail';
-export { default as MoveHorizontalIcon } from 'lucide-react-native/icons/move-horizontal';
 export { default as NotebookPenIcon } from 'lucide-react-native/icons/notebook-pen';
 export { default as PencilIcon } from 'lucide-react-native/icons/pencil';
 export { default as PencilLineIcon } from 'lucide-react-native/icons/pencil-line';

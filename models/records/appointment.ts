@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { defaultToBlank, defineRecordData, instant, longText } from './fields';
 
 export const APPOINTMENT_TYPES = ['consultation', 'follow_up'] as const;
-export const APPOINTMENT_STATUSES = ['scheduled', 'done', 'cancelled', 'no_show'] as const;
+const APPOINTMENT_STATUSES = ['scheduled', 'done', 'cancelled', 'no_show'] as const;
 export const MIN_DURATION_MINUTES = 15;
 export const MAX_DURATION_MINUTES = 480;
 

@@ -2,8 +2,8 @@ import { z } from 'zod';
 
 import { collapseWhitespace, isStorableText } from '~/models/text';
 
-export const SHORT_TEXT_MAX_LENGTH = 200;
-export const LONG_TEXT_MAX_LENGTH = 20_000;
+const SHORT_TEXT_MAX_LENGTH = 200;
+const LONG_TEXT_MAX_LENGTH = 20_000;
 export const LIST_MAX_LENGTH = 100;
 
 /** Messages of the custom checks. Forms translate them; the server reports them as they are. */

@@ -29,10 +29,8 @@ export const CONDITIONS = [
   'eczema',
   'psoriasis',
 ] as const;
-export type Condition = (typeof CONDITIONS)[number];
 
 export const PREGNANCY_STATUSES = ['none', 'pregnant', 'breastfeeding', 'unknown'] as const;
-export type PregnancyStatus = (typeof PREGNANCY_STATUSES)[number];
 
 /** Blank text means "not asked". The `no…` flags record the answer "none", and text overrides them. */
 export const medicalHistorySchema = defineRecordData({

@@ -2,7 +2,6 @@ import { joinParts, type Localizer } from '~/lib/localizer';
 import type { JsonObject } from '~/models/json';
 import { calculateBmi } from '~/models/progress';
 import type { RecordData, RecordType, TypedData } from '~/models/records';
-import { isBlankValue } from '~/models/records/blank-data';
 import type { Course } from '~/models/records/consultation';
 import { FACE_ZONES, type LesionMark, listZoneLesions } from '~/models/records/facial-assessment';
 import { isAnsweredNone, type MedicalQuestion, NONE_FLAGS } from '~/models/records/medical-history';
@@ -17,7 +16,7 @@ export interface LabelledField {
   value: string;
 }
 
-export function describeStep({ category, frequency }: RoutineStep, localizer: Localizer): string {
+function describeStep({ category, frequency }: RoutineStep, localizer: Localizer): string {
   return joinParts(
     formatOption(localizer, 'category', category),
     formatOption(localizer, 'frequency', frequency),
@@ -89,8 +88,9 @@ export function describeRecord(
       : record.data;
 
   function formatField(field: string): string {
-    if (!isBlankValue(record.type, field, data[field]))
-      return formatFieldValue(field, data[field], localizer);
+    const text =
+      data[field] === null || data[field] === '' ? '' : formatFieldValue(field, data[field], localizer);
+    if (text !== '') return text;
     const isNone =
       record.type === 'medicalHistory' &&
       field in NONE_FLAGS &&

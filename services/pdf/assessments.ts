@@ -20,7 +20,7 @@ function renderPhotos(
       (id) =>
         markup`<figure class="photo">${renderImage(id, context)}<figcaption>${caption}</figcaption></figure>`,
     );
-  return renderGrid(figures, 3);
+  return renderGrid(figures, figures.length === 4 ? 4 : 3);
 }
 
 export function renderAssessment(

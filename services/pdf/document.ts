@@ -7,7 +7,7 @@ import type { Profile } from '~/services/queries/profile';
 
 import { type PdfContext, renderSection } from './blocks';
 import { renderSectionBlocks } from './sections';
-import { PDF_STYLES } from './styles';
+import { buildFooterStyle, PDF_STYLES } from './styles';
 
 export interface DocumentContent {
   profile: Profile;
@@ -40,7 +40,7 @@ export function renderDocument(
         <meta charset="utf-8">
         <meta http-equiv="Content-Security-Policy" content="default-src 'none'; img-src data:; style-src 'unsafe-inline'">
         <title>${clientName}</title>
-        <style>${PDF_STYLES}</style>
+        <style>${PDF_STYLES}${buildFooterStyle(clientName)}</style>
       </head>
       <body>
         <header>

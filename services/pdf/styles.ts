@@ -6,9 +6,10 @@ export const PDF_FONT_FAMILY = 'Helvetica Neue, Helvetica, Roboto, Arial, sans-s
 const SERIF = 'Georgia, Noto Serif, serif';
 const RULE = `0.6pt solid ${colors.border}`;
 const MUTED = colors['muted-foreground'];
+const FOOTER_FONT = `font: 8pt ${PDF_FONT_FAMILY}; color: ${MUTED};`;
 
 export const PDF_STYLES = new Markup(`
-  @page { @bottom-right { content: counter(page) " / " counter(pages); font: 8pt ${PDF_FONT_FAMILY}; color: ${MUTED}; } }
+  @page { @bottom-right { content: counter(page) " / " counter(pages); ${FOOTER_FONT} } }
   * { box-sizing: border-box; margin: 0; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
   body { font: 10pt/1.45 ${PDF_FONT_FAMILY}; color: ${colors.foreground}; overflow-wrap: anywhere; font-variant-ligatures: none; }
   header { display: flex; justify-content: space-between; align-items: flex-end; gap: 24pt; padding-bottom: 9pt; border-bottom: 1.5pt solid ${colors.primary}; }
@@ -38,10 +39,16 @@ export const PDF_STYLES = new Markup(`
   .row { display: flex; gap: 12pt; padding-top: 9pt; break-inside: avoid; }
   .row > * { flex: 1; min-width: 0; }
   .row > .face { flex: 0 0 96pt; }
-  .photo img, .photo .missing { display: block; width: 100%; height: 165pt; object-fit: contain; background: ${colors.muted}; border-radius: 5pt; }
+  .photo img, .photo .missing { display: block; max-width: 100%; max-height: 190pt; background: ${colors.muted}; border-radius: 5pt; }
   .missing { padding: 20pt 10pt; text-align: center; color: ${MUTED}; }
   figcaption { padding-top: 3pt; font-size: 8.5pt; }
   .ink { height: 62pt; margin-bottom: 4pt; border-bottom: 0.8pt solid ${colors.foreground}; }
   .ink img { max-width: 100%; height: 58pt; object-fit: contain; }
   svg { display: block; width: 100%; }
 `);
+
+/** Prints `text` at the foot of each page. Every character is a CSS escape, so that the text stays text. */
+export function buildFooterStyle(text: string): Markup {
+  const escapedText = [...text].map((character) => `\\${character.codePointAt(0)?.toString(16)} `).join('');
+  return new Markup(`@page { @bottom-left { content: "${escapedText}"; ${FOOTER_FONT} } }`);
+}

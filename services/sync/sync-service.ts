@@ -33,7 +33,7 @@ interface SyncServiceOptions extends Omit<SyncContext, 'writerId'>, Pick<Platfor
 }
 
 /** Doubles with each attempt. The jitter spreads the retries of many devices after an outage. */
-export function getRetryDelayMs(attemptIndex: number): number {
+function getRetryDelayMs(attemptIndex: number): number {
   return Math.min(FIRST_RETRY_DELAY_MS * 2 ** attemptIndex, MAX_DELAY_MS) * (0.75 + Math.random() / 4);
 }
 

@@ -14,7 +14,7 @@ export function createTestClock(initialTime = '2027-01-07T10:00:00.000Z') {
   };
 }
 
-export function createMemoryKeyValueStore(): KeyValueStore {
+function createMemoryKeyValueStore(): KeyValueStore {
   const items = new Map<string, string>();
   return {
     getItem: async (key) => items.get(key) ?? null,
@@ -23,7 +23,7 @@ export function createMemoryKeyValueStore(): KeyValueStore {
   };
 }
 
-export function createMemoryFileStorage(): FileStorage {
+function createMemoryFileStorage(): FileStorage {
   const directories = new Map<string, Map<string, Uint8Array>>();
   return {
     openDirectory(directoryName) {
