@@ -62,9 +62,11 @@ export function createLocalizer(language: Language, settings: RegionalSettings, 
   const clockOptions: Intl.DateTimeFormatOptions =
     settings.uses24HourClock === null ? {} : { hourCycle: settings.uses24HourClock ? 'h23' : 'h12' };
   const numberFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 2 });
+  const tenthsFormat = new Intl.NumberFormat(locale, { minimumFractionDigits: 1 });
   const formatDayAndMonth = defineDateFormat({ day: 'numeric', month: 'short' });
   const formatDate = defineDateFormat({ day: 'numeric', month: 'short', year: 'numeric' });
   const formatWeekdayDate = defineDateFormat({ weekday: 'long', day: 'numeric', month: 'long' });
+  const formatWeekday = defineDateFormat({ weekday: 'short' });
   const formatMonthAndYear = defineDateFormat({ month: 'long', year: 'numeric' });
   const formatTime = defineDateFormat({ hour: 'numeric', minute: '2-digit', ...clockOptions });
 
@@ -99,6 +101,8 @@ export function createLocalizer(language: Language, settings: RegionalSettings, 
     /** "today" or "12 Dec" */
     formatRelativeDate,
     formatTime,
+    /** True where times end in AM or PM, and so need more width. */
+    showsDayPeriod: () => !formatTime(new Date(2001, 0, 15, 23)).includes('23'),
     formatHour: defineDateFormat({ hour: 'numeric', ...clockOptions }),
     formatWeekdayInitial: defineDateFormat({ weekday: 'narrow' }),
     /** "12 Dec 2026, 11:30" */
@@ -108,6 +112,9 @@ export function createLocalizer(language: Language, settings: RegionalSettings, 
     /** "tomorrow, 10:00" or "19 Jan" */
     formatUpcomingDate: (value: DateValue) =>
       findRelativeDay(value) ? formatRelativeDateTime(value) : formatShortDate(value),
+    /** "Today" or "Fri 5 Feb" */
+    formatDayWithWeekday: (value: DateValue) =>
+      capitalizeText(findRelativeDay(value) ?? `${formatWeekday(value)} ${formatShortDate(value)}`),
     /** "Thursday 7 January" */
     formatLongDate: (value: DateValue) => capitalizeText(formatWeekdayDate(value)),
     /** "Today" or "Thursday 7 January" */
@@ -118,6 +125,8 @@ export function createLocalizer(language: Language, settings: RegionalSettings, 
       capitalizeText([findRelativeDay(value), formatDate(value)].filter(Boolean).join(', ')),
     formatMonth: (value: DateValue) => capitalizeText(formatMonthAndYear(value)),
     formatNumber: (value: number) => numberFormat.format(value),
+    /** "26.0" */
+    formatTenths: (value: number) => tenthsFormat.format(value),
     /** "+1.5" or "−4" */
     formatChange: (value: number) =>
       (value === 0 ? '' : value > 0 ? '+' : '−') + numberFormat.format(Math.abs(value)),

@@ -26,7 +26,9 @@ export function hasSessionsLeft({ course, consultationIds }: CourseProgress): bo
 
 export function findCourseSession(courses: CourseProgress[], consultationId: string) {
   const progress = courses.find(({ consultationIds }) => consultationIds.includes(consultationId));
-  return (
-    progress && { ...progress.course, sessionNumber: progress.consultationIds.indexOf(consultationId) + 1 }
-  );
+  if (!progress) return undefined;
+  const { course, consultationIds } = progress;
+  // An extra session extends the course.
+  const plannedSessions = Math.max(course.plannedSessions, consultationIds.length);
+  return { ...course, plannedSessions, sessionNumber: consultationIds.indexOf(consultationId) + 1 };
 }

@@ -1,10 +1,14 @@
 import { addMonths } from 'date-fns/addMonths';
 
 import type { RecordData } from '~/models/records';
+import { foldText } from '~/models/text';
 
 type MedicalHistory = RecordData<'medicalHistory'>;
 
 const REVIEW_INTERVAL_MONTHS = 6;
+
+/** Blank, or a typed "none" and nothing else. */
+const NEGATIVE_ANSWER = /^(no|none|none known|n\/a|nada|ninguna|ninguno|ninguna conocida|-)?\.?$/;
 
 export interface AlertItem {
   field: 'allergies' | 'medications' | 'conditions' | 'pregnancy';
@@ -17,7 +21,7 @@ export function listTextValues(history: MedicalHistory, field: keyof MedicalHist
     .filter((conflict) => conflict.field === field)
     .map((conflict) => conflict.value);
   return [history[field], ...losingValues].filter(
-    (value): value is string => typeof value === 'string' && value !== '',
+    (value): value is string => typeof value === 'string' && !NEGATIVE_ANSWER.test(foldText(value)),
   );
 }
 

@@ -40,6 +40,19 @@ export function calculateBmi(weightKg: number | null, heightCm: number | null): 
   return Number((two * numerator + denominator) / (two * denominator)) / 10;
 }
 
+function foldLabel(label: string): string {
+  return foldText(label).replace(/[ _]/g, '');
+}
+
+/** Returns the indexes of the labels that repeat an earlier label or one of `standardLabels`. */
+export function findRepeatedLabels(labels: string[], standardLabels: string[]): number[] {
+  return labels.flatMap((label, index) =>
+    [...standardLabels, ...labels.slice(0, index)].some((other) => foldLabel(other) === foldLabel(label))
+      ? index
+      : [],
+  );
+}
+
 function getChronologyKey({ date, createdAt }: BodyAssessment): string {
   return `${date} ${createdAt ?? ''}`;
 }
@@ -54,9 +67,7 @@ export function buildMeasurementSeries(assessments: BodyAssessment[]): Series[] 
   function addPoint(measurement: Measurement, date: DateString, value: number | null): void {
     if (value === null) return;
     const key =
-      measurement.field === 'otherMeasures'
-        ? `other:${foldText(measurement.label).replace(/[ _]/g, '')}`
-        : measurement.field;
+      measurement.field === 'otherMeasures' ? `other:${foldLabel(measurement.label)}` : measurement.field;
     const previous = seriesByKey.get(key);
     const first = previous?.first ?? value;
     const change = previous ? (toFixedPoint(value) - toFixedPoint(first)) / PRECISION : null;

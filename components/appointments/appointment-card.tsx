@@ -22,13 +22,14 @@ export const AppointmentCard = memo(function AppointmentCard({
 }) {
   const localizer = useLocalizer();
   const { t, formatTime, formatShortDate } = localizer;
+  const timeColumnClass = localizer.showsDayPeriod() ? 'min-w-[76px]' : 'min-w-[52px]';
   const isCompact = useIsCompact();
   return (
     <Card
       onPress={() => navigateTo(getEntryPath({ clientId: client.id, type: 'appointment', id }))}
       className={`mt-3 px-3.5 ${isCompact ? 'gap-1' : 'flex-row gap-3'}`}
     >
-      <View className={isCompact ? 'flex-row items-baseline gap-2' : 'min-w-[52px]'}>
+      <View className={isCompact ? 'flex-row items-baseline gap-2' : timeColumnClass}>
         <Text variant="label">{formatTime(data.startAt)}</Text>
         <Text variant="small">
           {showsDate

@@ -16,7 +16,7 @@ import { APPOINTMENT_TYPES, appointmentSchema, MIN_DURATION_MINUTES } from '~/mo
 import { getFullName } from '~/models/records/client';
 import { getEndTime, suggestStart } from '~/models/scheduling';
 import { useDependencies } from '~/providers/dependencies';
-import { useAccountQuery } from '~/providers/queries';
+import { useAccountQuery, useRecord } from '~/providers/queries';
 import { formatFieldValue } from '~/services/describe/fields';
 import { listChoices } from '~/services/describe/options';
 import { findOverlaps } from '~/services/queries/appointments';
@@ -97,17 +97,24 @@ function AppointmentFields() {
 
 export function AppointmentForm({ clientId, recordId = null, params = {} }: EntryFormProps) {
   const { clock } = useDependencies();
+  const storedStart = useRecord('appointment', recordId ?? '').data?.data.startAt;
+  const startAt = params.followUpAt ?? suggestStart(clock.now(), params.day);
+  const isRebooked = (newStart: string) => newStart !== storedStart && new Date(newStart) > clock.now();
   return (
     <RecordForm
       type="appointment"
       clientId={clientId}
       recordId={recordId}
       defaults={{
-        startAt: suggestStart(clock.now(), params.day),
+        startAt,
         durationMin: DEFAULT_DURATION,
         type: 'consultation',
       }}
-      presets={params.followUpAt ? { startAt: params.followUpAt, type: 'follow_up' } : undefined}
+      presets={{
+        ...((params.day ?? params.followUpAt) && { startAt }),
+        ...(params.followUpAt && { type: 'follow_up' }),
+      }}
+      getChangesOnSave={(data) => (isRebooked(data.startAt) ? { status: 'scheduled' as const } : {})}
       footerNotice={<OverlapWarning />}
     >
       <AppointmentFields />

@@ -9,7 +9,6 @@ import { EditButton } from '~/components/subscription/edit-buttons';
 import { requestConfirmation } from '~/components/ui/confirm-dialog';
 import { FieldList } from '~/components/ui/field-list';
 import { CheckIcon, ClipboardListIcon } from '~/lib/icons';
-import { capitalizeText } from '~/lib/localizer';
 import { useLocalizer } from '~/lib/localizer-context';
 import type { RecordData } from '~/models/records';
 import { getEntryDay } from '~/models/records/entry-date';
@@ -31,6 +30,7 @@ export function AppointmentView({ entry, client }: EntryViewProps<'appointment'>
     (consultation) => getEntryDay(consultation) === getEntryDay(entry),
   );
   const { status, startAt } = entry.data;
+  const isOnLaterDay = getEntryDay(entry) > localizer.today;
 
   function recordConsultation(): void {
     navigateTo(getFormPath(client.id, 'consultation'), {
@@ -62,7 +62,7 @@ export function AppointmentView({ entry, client }: EntryViewProps<'appointment'>
   }
 
   function renderPrimaryAction() {
-    if (status === 'scheduled') return renderStatusButton('done');
+    if (status === 'scheduled') return isOnLaterDay ? null : renderStatusButton('done');
     if (status !== 'done' || hasConsultation) return null;
     return (
       <EditButton icon={ClipboardListIcon} label={t('appointments.record')} onPress={recordConsultation} />
@@ -73,7 +73,7 @@ export function AppointmentView({ entry, client }: EntryViewProps<'appointment'>
     <EntryLayout
       entry={entry}
       client={client}
-      heading={capitalizeText(localizer.formatRelativeDateTime(startAt))}
+      heading={`${localizer.formatDayWithWeekday(startAt)}, ${localizer.formatTime(startAt)}`}
       footer={renderPrimaryAction()}
     >
       <MedicalAlert history={history} />
@@ -82,7 +82,7 @@ export function AppointmentView({ entry, client }: EntryViewProps<'appointment'>
       {status === 'scheduled' ? (
         <FieldRow>
           {renderStatusButton('cancelled')}
-          {renderStatusButton('no_show')}
+          {!isOnLaterDay && renderStatusButton('no_show')}
         </FieldRow>
       ) : (
         renderStatusButton('scheduled')

@@ -16,14 +16,16 @@ import { Card } from '~/components/ui/card';
 import { Slider } from '~/components/ui/slider';
 import { Text } from '~/components/ui/text';
 import { useLocalizer } from '~/lib/localizer-context';
-import { calculateBmi } from '~/models/progress';
+import { calculateBmi, findRepeatedLabels } from '~/models/progress';
+import type { RecordData } from '~/models/records';
 import { bodyAssessmentSchema, CELLULITE_GRADES, FLACCIDITY_LEVELS } from '~/models/records/body-assessment';
-import { listChoices } from '~/services/describe/options';
+import type { ValidationIssue } from '~/models/records/validation';
+import { formatOption, listChoices } from '~/services/describe/options';
 
 import { OtherMeasuresField } from './other-measures-field';
 
 function BmiPreview() {
-  const { t, formatNumber } = useLocalizer();
+  const { t, formatTenths } = useLocalizer();
   const [weight, height] = useWatch({
     control: useRecordFields('bodyAssessment').form.control,
     name: ['weightKg', 'heightCm'],
@@ -35,7 +37,7 @@ function BmiPreview() {
     <Card isTinted className="flex-row items-center justify-between py-2">
       <Text variant="label">{t('fields.bodyAssessment.bmi')}</Text>
       <Text variant="title" color="primary">
-        {formatNumber(bmi)}
+        {formatTenths(bmi)}
       </Text>
     </Card>
   );
@@ -107,9 +109,26 @@ function BodyAssessmentFields({ clientId }: { clientId: string }) {
 }
 
 export function BodyAssessmentForm({ clientId, recordId = null }: EntryFormProps) {
-  const { today } = useLocalizer();
+  const localizer = useLocalizer();
+  const { today, messages } = localizer;
+
+  function findIssues({ otherMeasures }: RecordData<'bodyAssessment'>): ValidationIssue[] {
+    const labels = otherMeasures.map(({ label }) => formatOption(localizer, 'otherMeasures', label));
+    return findRepeatedLabels(labels, Object.values(messages.fields.bodyAssessment)).map((index) => ({
+      code: 'custom',
+      path: ['otherMeasures', index, 'cm'],
+      message: 'repeatedMeasurement',
+    }));
+  }
+
   return (
-    <RecordForm type="bodyAssessment" clientId={clientId} recordId={recordId} defaults={{ date: today }}>
+    <RecordForm
+      type="bodyAssessment"
+      clientId={clientId}
+      recordId={recordId}
+      defaults={{ date: today }}
+      findIssues={findIssues}
+    >
       <BodyAssessmentFields clientId={clientId} />
     </RecordForm>
   );

@@ -1,7 +1,5 @@
-import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import { useId, useState } from 'react';
-import { View } from 'react-native';
+import { useState } from 'react';
 
 import { TreatmentField } from '~/components/consultations/treatment-field';
 import type { EntryFormProps } from '~/components/entries/entry-form-props';
@@ -10,66 +8,16 @@ import { useRecordFields } from '~/components/records/form-context';
 import { RecordForm } from '~/components/records/record-form';
 import { getEntryPath } from '~/components/shell/routes';
 import { PlaceholderScreen } from '~/components/shell/status-screens';
-import { Button } from '~/components/ui/button';
-import { ListRow } from '~/components/ui/list-row';
-import { ScrollScreen } from '~/components/ui/screen';
-import { Heading, Text } from '~/components/ui/text';
-import { FileTextIcon, PencilLineIcon } from '~/lib/icons';
 import { useLocalizer } from '~/lib/localizer-context';
-import { fillPlaceholders, isGuardianMissing, requiresGuardian } from '~/models/consent';
-import type { AppRecord, RecordData } from '~/models/records';
-import { getFullName } from '~/models/records/client';
-import { useAccount } from '~/providers/account';
+import { isGuardianMissing, requiresGuardian } from '~/models/consent';
+import type { AppRecord } from '~/models/records';
 import { useCurrentTime } from '~/providers/current-time';
-import { useProfile } from '~/providers/queries';
+import { useAccountQuery } from '~/providers/queries';
 import { findDraft } from '~/services/db/drafts';
 import { findRecord } from '~/services/db/record-queries';
 
 import { ConsentSteps } from './consent-steps';
-import { useTemplates } from './use-templates';
-
-type ConsentText = Partial<Pick<RecordData<'consentForm'>, 'title' | 'body' | 'procedure'>>;
-
-function TemplateChooser({
-  client,
-  onChoose,
-}: {
-  client: AppRecord<'client'>;
-  onChoose: (text: ConsentText) => void;
-}) {
-  const { t } = useLocalizer();
-  const { data: templates = [] } = useTemplates();
-  const names = { clientName: getFullName(client.data), professionalName: useProfile().name };
-  return (
-    <ScrollScreen
-      title={t('records.consentForm')}
-      footer={
-        <Button
-          variant="secondary"
-          icon={PencilLineIcon}
-          label={t('consent.blankForm')}
-          onPress={() => onChoose({})}
-        />
-      }
-    >
-      <ConsentSteps step="write" />
-      <View>
-        <Heading variant="display">{t('consent.chooseTemplate')}</Heading>
-        <Text variant="small" className="mb-2 mt-1">
-          {names.clientName}
-        </Text>
-        {templates.map(({ id, title, body }) => (
-          <ListRow
-            key={id}
-            icon={FileTextIcon}
-            title={title}
-            onPress={() => onChoose({ title, body: fillPlaceholders(body, names) })}
-          />
-        ))}
-      </View>
-    </ScrollScreen>
-  );
-}
+import { type ConsentText, TemplateChooser } from './template-chooser';
 
 function ConsentFields({ client }: { client: AppRecord<'client'> }) {
   const { t } = useLocalizer();
@@ -94,34 +42,36 @@ function ConsentFields({ client }: { client: AppRecord<'client'> }) {
 
 export function ConsentForm({ clientId, recordId = null, params = {} }: EntryFormProps) {
   const { t } = useLocalizer();
-  const { database } = useAccount();
   const now = useCurrentTime();
   const [chosenText, setChosenText] = useState<ConsentText>();
-  const query = useQuery({
-    queryKey: ['consentFormStart', useId()],
-    async queryFn() {
-      const [client, source, draft] = await Promise.all([
-        findRecord(database, { type: 'client', id: clientId }),
-        findRecord(database, { type: 'consentForm', id: params.sourceId ?? '' }),
-        findDraft(database, { type: 'consentForm', clientId, recordId }),
-      ]);
-      return client && { client, source: source?.data, hasDraft: draft !== null };
-    },
+  const query = useAccountQuery(['consentFormStart', clientId, params.sourceId], async ({ database }) => {
+    const [client, source, draft] = await Promise.all([
+      findRecord(database, { type: 'client', id: clientId }),
+      findRecord(database, { type: 'consentForm', id: params.sourceId ?? '' }),
+      findDraft(database, { type: 'consentForm', clientId, recordId: null }),
+    ]);
+    const sourceText = source
+      ? {
+          title: source.data.title,
+          body: source.data.sourceBody || source.data.body,
+          procedure: source.data.procedure,
+        }
+      : undefined;
+    return client && { client, sourceText, draft };
   });
   if (!query.data) return <PlaceholderScreen title={t('records.consentForm')} query={query} />;
 
-  const { client, source, hasDraft } = query.data;
-  const initialText = source
-    ? { title: source.title, body: source.sourceBody || source.body, procedure: source.procedure }
-    : chosenText;
-  if (recordId === null && !hasDraft && !initialText)
-    return <TemplateChooser client={client} onChoose={setChosenText} />;
+  const { client, sourceText, draft } = query.data;
+  // With a form to copy and no draft to lose, there is nothing to choose.
+  if (!chosenText && sourceText && !draft) setChosenText(sourceText);
+  if (recordId === null && !chosenText) return <TemplateChooser {...query.data} onChoose={setChosenText} />;
   return (
     <RecordForm
       type="consentForm"
       clientId={clientId}
       recordId={recordId}
-      defaults={initialText}
+      defaults={chosenText}
+      onBack={recordId === null && !sourceText ? () => setChosenText(undefined) : undefined}
       findIssues={(form) =>
         isGuardianMissing(form, client.data, now)
           ? [{ code: 'custom', path: ['guardianName'], message: 'required' }]

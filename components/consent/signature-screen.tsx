@@ -2,11 +2,10 @@ import { useRef, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { useAction } from '~/components/shell/use-action';
-import { Button, IconButton } from '~/components/ui/button';
+import { Button } from '~/components/ui/button';
 import { Notice } from '~/components/ui/notice';
-import { Screen } from '~/components/ui/screen';
+import { BackButton, Screen } from '~/components/ui/screen';
 import { Heading, Text } from '~/components/ui/text';
-import { ChevronLeftIcon } from '~/lib/icons';
 import { joinParts } from '~/lib/localizer';
 import { useLocalizer } from '~/lib/localizer-context';
 import { CONTENT_COLUMN } from '~/lib/theme';
@@ -54,11 +53,7 @@ export function SignatureScreen({ formTitle, signer, onSave, onBack }: Signature
   );
 
   return (
-    <Screen
-      title={t('consent.signature')}
-      leftAction={<IconButton icon={ChevronLeftIcon} label={t('common.back')} onPress={onBack} />}
-      footer={footer}
-    >
+    <Screen title={t('consent.signature')} leftAction={<BackButton onPress={onBack} />} footer={footer}>
       <View className="flex-1 gap-1 pb-3" style={CONTENT_COLUMN}>
         <Heading variant="title" numberOfLines={2}>
           {signer.name}

@@ -8,7 +8,8 @@ import { SuggestionChips } from './suggestion-chips';
 /** A field that names a treatment, with the file's cautions for it and her earlier treatments as chips. */
 export function TreatmentField({ clientId, name, label }: { clientId: string; name: string; label: string }) {
   const { control } = useFormContext<Record<string, string>>();
-  const treatment = useWatch({ control, name });
+  // A consultation can name the treatment only by its product, such as an acid.
+  const treatment = useWatch({ control, name: [name, 'products'] }).join(' ');
   return (
     <>
       <TextField control={control} name={name} label={label} multiline />

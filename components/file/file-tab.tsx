@@ -24,7 +24,7 @@ import { listRecordedFields } from '~/services/describe/fields';
 import type { ClientFile } from '~/services/queries/client-file';
 
 import { DeleteClientButton } from './delete-client-button';
-import { FirstVisitOffer } from './first-visit';
+import { FirstVisitOffer } from './first-visit-offer';
 import { summarizeSection } from './section-summaries';
 
 const FIRST_FRAME_TILE_COUNT = 6;

@@ -5,7 +5,6 @@ import { View } from 'react-native';
 
 import { Calendar } from '~/components/ui/calendar';
 import { CalendarIcon, ClockIcon } from '~/lib/icons';
-import { capitalizeText } from '~/lib/localizer';
 import { useLocalizer } from '~/lib/localizer-context';
 import { moveToDay, toDateString, toLocalDate } from '~/models/dates';
 
@@ -51,7 +50,7 @@ export function DateTimeField<Values extends FieldValues>({
   label,
   allowsFuture,
 }: FieldProps<Values> & { allowsFuture?: boolean }) {
-  const { t, formatRelativeDate, formatTime, today } = useLocalizer();
+  const { t, formatDayWithWeekday, formatTime, today } = useLocalizer();
   const { field, fieldState } = useController({ control, name });
   const [openPicker, setOpenPicker] = useState<'day' | 'time' | null>(null);
   const value = toLocalDate(field.value);
@@ -68,7 +67,7 @@ export function DateTimeField<Values extends FieldValues>({
         <PickerButton
           icon={CalendarIcon}
           label={t('form.day')}
-          value={capitalizeText(formatRelativeDate(value))}
+          value={formatDayWithWeekday(value)}
           isOpen={openPicker === 'day'}
           onPress={() => togglePicker('day')}
         />

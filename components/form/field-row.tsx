@@ -8,7 +8,7 @@ export function FieldRow({ children }: { children: ReactNode }) {
   const isCompact = useIsCompact();
   return (
     <View className={isCompact ? 'gap-3' : 'flex-row gap-3'}>
-      {Children.map(children, (child) => (
+      {Children.map(Children.toArray(children), (child) => (
         <View className={isCompact ? '' : 'flex-1'}>{child}</View>
       ))}
     </View>

@@ -36,8 +36,9 @@ export function createResolver<Values extends FieldValues>(
     const errors: FieldErrors<Values> = {};
     for (const issue of result.issues) {
       const path = issue.path.join('.');
-      if (!get(errors, path))
-        set(errors, path, { type: issue.code, message: describeIssue(issue, localizer) });
+      const message =
+        get(values, path) === null ? localizer.t('validation.required') : describeIssue(issue, localizer);
+      if (!get(errors, path)) set(errors, path, { type: issue.code, message });
     }
     return { values: {}, errors };
   };

@@ -20,7 +20,8 @@ interface NumberGridProps {
 }
 
 function NumberGrid({ label, values, selectedValue, formatValue, onSelect }: NumberGridProps) {
-  const widthClass = useIsCompact() ? 'w-1/4' : 'w-[16.66%]';
+  const { showsDayPeriod } = useLocalizer();
+  const widthClass = useIsCompact() || showsDayPeriod() ? 'w-1/4' : 'w-[16.66%]';
   return (
     <View>
       <Text variant="small" className="px-2 pt-1">

@@ -1,3 +1,6 @@
+import { useWatch } from 'react-hook-form';
+
+import { useFormSubject } from '~/components/records/form-context';
 import { getSectionPath, navigateTo } from '~/components/shell/routes';
 import { useAction } from '~/components/shell/use-action';
 import { Button } from '~/components/ui/button';
@@ -8,10 +11,12 @@ import { showToast } from '~/components/ui/toast';
 import { CheckIcon, HeartPulseIcon } from '~/lib/icons';
 import type { Localizer } from '~/lib/localizer';
 import { useLocalizer } from '~/lib/localizer-context';
+import { type JsonObject, listChangedFields } from '~/models/json';
 import { isReviewDue } from '~/models/medical-alert';
 import type { AppRecord } from '~/models/records';
 import { useAccount } from '~/providers/account';
 import { useCurrentTime } from '~/providers/current-time';
+import { listRecordedFields } from '~/services/describe/fields';
 
 type History = AppRecord<'medicalHistory'>;
 
@@ -41,13 +46,20 @@ function StillCorrectButton({ history }: { history: History }) {
   );
 }
 
-/** Says when the history was last reviewed. */
+/** Says when the history was last reviewed. Once the enclosing form is edited, only saving it counts as a review. */
 export function HistoryReviewStatus({ history }: { history: History }) {
+  const { record } = useFormSubject();
+  const isEdited = useWatch({
+    compute: (values: JsonObject) => listChangedFields(record?.data ?? {}, values).length > 0,
+  });
   const localizer = useLocalizer();
   return (
-    <Card isTinted className="flex-row flex-wrap items-center justify-between gap-x-3 py-1.5">
+    <Card
+      isTinted
+      className="min-h-[58px] flex-row flex-wrap content-center items-center justify-between gap-x-3 py-1.5"
+    >
       <Text>{describeReview(history, localizer)}</Text>
-      <StillCorrectButton history={history} />
+      {!isEdited && <StillCorrectButton history={history} />}
     </Card>
   );
 }
@@ -74,6 +86,18 @@ export function HistoryReviewPrompt({ clientId, history }: { clientId: string; h
           />
         </>
       }
-    />
+    >
+      {history &&
+        listRecordedFields(history, localizer, ['surgeries', 'notes', 'reviewedAt']).map(
+          ({ label, value }) => (
+            <Text key={label} variant="small" color="caution" numberOfLines={4}>
+              <Text variant="smallLabel" color="caution">
+                {label}:
+              </Text>{' '}
+              {value}
+            </Text>
+          ),
+        )}
+    </Notice>
   );
 }

@@ -27,7 +27,7 @@ export function MedicalAlert({ history }: { history: AppRecord<'medicalHistory'>
       <MedicalMark />
       <View className="flex-1">
         {lines.map(({ label, value }) => (
-          <Text key={label} variant="small" color="alert">
+          <Text key={label} variant="small" color="alert" numberOfLines={5}>
             <Text variant="smallLabel" color="alert">
               {label}:
             </Text>{' '}

@@ -1,8 +1,9 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { MediaImage } from '~/components/photos/media-image';
+import { PhotoViewer } from '~/components/photos/photo-viewer';
 import { Slider } from '~/components/ui/slider';
 import { Text } from '~/components/ui/text';
 import { joinParts } from '~/lib/localizer';
@@ -30,17 +31,31 @@ function PairCaptions({ before, after }: PhotoPair) {
 }
 
 export function SideBySideView({ pair, size }: { pair: PhotoPair; size: 'thumbnail' | 'full' }) {
+  const [openIndex, setOpenIndex] = useState<number | null>(null);
   const { t } = useLocalizer();
   return (
     <View className="gap-2">
       <View className="flex-row gap-2">
-        {(['before', 'after'] as const).map((side) => (
-          <View key={side} className="aspect-[3/4] flex-1 overflow-hidden rounded-xl">
+        {(['before', 'after'] as const).map((side, index) => (
+          <Pressable
+            key={side}
+            role="button"
+            aria-label={t(`progress.${side}`)}
+            onPress={() => setOpenIndex(index)}
+            className="aspect-[3/4] flex-1 overflow-hidden rounded-xl active:opacity-70"
+          >
             <MediaImage mediaId={pair[side].id} label={t(`progress.${side}`)} size={size} />
-          </View>
+          </Pressable>
         ))}
       </View>
       <PairCaptions {...pair} />
+      {openIndex !== null && (
+        <PhotoViewer
+          photoIds={[pair.before.id, pair.after.id]}
+          initialIndex={openIndex}
+          onClose={() => setOpenIndex(null)}
+        />
+      )}
     </View>
   );
 }

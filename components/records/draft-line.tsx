@@ -5,12 +5,21 @@ import { requestConfirmation } from '~/components/ui/confirm-dialog';
 import { Notice } from '~/components/ui/notice';
 import { Text } from '~/components/ui/text';
 import { HistoryIcon } from '~/lib/icons';
-import { joinParts } from '~/lib/localizer';
+import { joinParts, type Localizer } from '~/lib/localizer';
 import { useLocalizer } from '~/lib/localizer-context';
 import { getFullName } from '~/models/records/client';
 
 import { useFormSubject } from './form-context';
 import type { DraftStatus } from './use-draft';
+
+export function confirmDraftDiscard(t: Localizer['t']): Promise<boolean> {
+  return requestConfirmation({
+    title: t('drafts.discardTitle'),
+    message: t('drafts.discardMessage'),
+    confirmLabel: t('drafts.discardDraft'),
+    isDestructive: true,
+  });
+}
 
 interface DraftLineProps {
   status: DraftStatus;
@@ -25,13 +34,7 @@ export function DraftLine({ status, resumedAt, onDiscard }: DraftLineProps) {
   const { client } = useFormSubject();
 
   async function confirmDiscard(): Promise<void> {
-    const question = {
-      title: t('drafts.discardTitle'),
-      message: t('drafts.discardMessage'),
-      confirmLabel: t('drafts.discardDraft'),
-      isDestructive: true,
-    };
-    if (await requestConfirmation(question)) onDiscard();
+    if (await confirmDraftDiscard(t)) onDiscard();
   }
 
   return (

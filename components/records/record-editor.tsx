@@ -7,12 +7,12 @@ import { createResolver } from '~/components/form/resolver';
 import { useAction } from '~/components/shell/use-action';
 import { Button } from '~/components/ui/button';
 import { Notice } from '~/components/ui/notice';
-import { navigateBack } from '~/components/ui/screen';
+import { BackButton, navigateBack } from '~/components/ui/screen';
 import { showToast } from '~/components/ui/toast';
 import { useLocalizer } from '~/lib/localizer-context';
 import { type JsonObject } from '~/models/json';
 import type { RecordData, RecordType } from '~/models/records';
-import { getBlankData } from '~/models/records/blank-data';
+import { getBlankData, hasContent } from '~/models/records/blank-data';
 import { validateRecordData, type ValidationIssue, type ValidationResult } from '~/models/records/validation';
 import { useAccount } from '~/providers/account';
 
@@ -25,7 +25,9 @@ import { useDraft } from './use-draft';
 export interface FormFlowProps {
   header?: ReactNode;
   submitLabel?: string;
-  secondaryAction?: ReactNode;
+  onBack?: () => void;
+  /** Adds a Skip button. Saving a form with nothing filled in then skips too. */
+  onSkip?: () => void;
   /** Defaults to going back. */
   onSaved?: (recordId: string) => void;
 }
@@ -39,7 +41,7 @@ export interface RecordEditorProps<Type extends RecordType> extends FormFlowProp
   presets?: Partial<RecordData<Type>>;
   /** Checks that need more than the record itself. */
   findIssues?: (data: RecordData<Type>) => ValidationIssue[];
-  getChangesOnSave?: () => Partial<RecordData<Type>>;
+  getChangesOnSave?: (data: RecordData<Type>) => Partial<RecordData<Type>>;
   /** Stays in view above the Save button. */
   footerNotice?: ReactNode;
   children: ReactNode;
@@ -62,7 +64,8 @@ export function RecordEditor<Type extends RecordType>(props: RecordEditorProps<T
 
   function validateValues(values: FieldValues): ValidationResult<FieldValues> {
     const result = validateRecordData(type, values, today);
-    const issues = result.success ? (props.findIssues?.(result.data) ?? []) : result.issues;
+    const data = result.success ? result.data : (values as RecordData<Type>);
+    const issues = [...(result.success ? [] : result.issues), ...(props.findIssues?.(data) ?? [])];
     return issues.length > 0 ? { success: false, issues } : result;
   }
 
@@ -84,7 +87,7 @@ export function RecordEditor<Type extends RecordType>(props: RecordEditorProps<T
     const typedValues = JSON.stringify(form.getValues());
     const result = validateValues(form.getValues());
     if (!result.success) return false;
-    const changes = { ...result.data, ...props.getChangesOnSave?.() };
+    const changes = { ...result.data, ...props.getChangesOnSave?.(result.data as RecordData<Type>) };
     const clientId = type === 'client' ? id : draftKey.clientId;
     // The write path applies only the fields in which `changes` differs from `original`.
     await writer.saveRecord<RecordType>({ type, id, clientId, changes, original, draftKey });
@@ -92,6 +95,10 @@ export function RecordEditor<Type extends RecordType>(props: RecordEditorProps<T
   }
 
   async function saveAndClose(): Promise<void> {
+    const result = validateValues(form.getValues());
+    if (!record && result.success && !hasContent(type, result.data)) {
+      return props.onSkip ? props.onSkip() : showToast(t('form.nothingToSave'), 'error');
+    }
     isSaved.current = await draft.replaceDraftWith(() => saveCurrentValues(baseline));
     // Submitting an invalid form shows its errors.
     if (!isSaved.current) return form.handleSubmit(() => undefined)();
@@ -115,7 +122,7 @@ export function RecordEditor<Type extends RecordType>(props: RecordEditorProps<T
       {props.footerNotice}
       {errorMessage !== null && <Notice tone="alert" title={t('form.saveFailed')} message={errorMessage} />}
       <View className="flex-row gap-2">
-        {props.secondaryAction}
+        {props.onSkip && <Button variant="secondary" label={t('firstVisit.skip')} onPress={props.onSkip} />}
         <Button label={props.submitLabel ?? t('common.save')} onPress={submitForm} className="flex-1" />
       </View>
     </>
@@ -123,7 +130,7 @@ export function RecordEditor<Type extends RecordType>(props: RecordEditorProps<T
 
   return (
     <FormProvider {...formMethods}>
-      <FormScreen title={title} footer={footer}>
+      <FormScreen title={title} leftAction={<BackButton onPress={props.onBack} />} footer={footer}>
         {props.header}
         <DraftLine status={draft.status} resumedAt={resumedDraft?.updatedAt} onDiscard={discardDraft} />
         <PendingWorkContext value={runFieldWork}>{props.children}</PendingWorkContext>

@@ -54,7 +54,8 @@ export function useDraft(form: UseFormReturn, { id, draftKey, draft }: FormSubje
 
   // The file lists unfinished forms, so it is refreshed when a form closes without saving.
   useEffect(
-    () => () => void lastWrite.current?.then(() => changes.emit({ origin: 'draft', previousMediaIds: [] })),
+    () => () =>
+      void lastWrite.current?.then(() => changes.emit({ origin: 'deviceOnly', previousMediaIds: [] })),
     [changes],
   );
 

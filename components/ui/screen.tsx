@@ -31,9 +31,9 @@ export interface ScreenProps {
   children: ReactNode;
 }
 
-function BackButton() {
+export function BackButton({ onPress = navigateBack }: { onPress?: () => void }) {
   const { t } = useLocalizer();
-  return <IconButton icon={ChevronLeftIcon} label={t('common.back')} onPress={navigateBack} />;
+  return <IconButton icon={ChevronLeftIcon} label={t('common.back')} onPress={onPress} />;
 }
 
 /** The frame of every screen. Its child fills the space between header and footer, and does its own scrolling. */

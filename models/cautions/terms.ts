@@ -4,17 +4,18 @@
  */
 
 export const TREATMENT_TERMS = {
-  peel: 'peel, peeling, pilin*, exfoliacion quimica, chemical exfoliation, quimioexfoliacion',
-  waxing: 'wax, waxing, waxed, cera, sugaring',
+  peel: 'peel, peeling, pilin*, exfoliacion quimica, chemical exfoliation, quimioexfoliacion, tca, jessner, glycolic, glicolico, salicylic, salicilico, mandelic*',
+  waxing: 'wax, waxing, waxed, cera, sugaring, depilacion',
   microdermabrasion:
     'microdermabrasion, microdermoabrasion, microderm, dermabrasion, dermoabrasion, punta de diamante',
   microneedling: 'microneedl*, needling, dermapen, dermaroller, microaguja, micro aguja, micropuncion',
   laser: 'laser, ipl, pulsed light, luz pulsada, fotodepilacion, fotorrejuvenecimiento, photorejuvenation',
   dermaplaning: 'dermaplan*',
   led: 'led, light therapy, phototherapy, fototerapia',
-  radiofrequency: 'radiofrequency, radio frequency, radiofrecuencia, radio frecuencia, rf',
+  radiofrequency: 'radiofrequency, radio frequency, radiofrecuencia, radio frecuencia, rf, indiba',
   cavitation: 'cavitation, cavitacion, ultracavitacion',
-  microcurrent: 'microcurrent, micro current, microcorriente, micro corriente',
+  microcurrent:
+    'microcurrent, micro current, microcorriente, micro corriente, galvanic*, high frequency, alta frecuencia',
   pressotherapy: 'pressotherapy, presotherapy, presoterapia',
 };
 

@@ -22,3 +22,12 @@ export function getBlankData<Type extends RecordType>(type: Type): Readonly<Reco
 export function isBlankValue(type: RecordType, field: string, value: unknown): boolean {
   return value === undefined || value === null || isJsonEqual(value, BLANK_DATA.get(type)?.[field]);
 }
+
+/** Fields that a form fills in by itself. */
+const AUTOMATIC_FIELDS = new Set(['date', 'at', 'createdAt']);
+
+export function hasContent(type: RecordType, data: JsonObject): boolean {
+  return Object.entries(data).some(
+    ([field, value]) => !AUTOMATIC_FIELDS.has(field) && !isBlankValue(type, field, value),
+  );
+}

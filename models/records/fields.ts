@@ -13,6 +13,7 @@ export const CUSTOM_ISSUE_CODES = [
   'invalidEmail',
   'futureDate',
   'implausibleDate',
+  'repeatedMeasurement',
   'signatureMismatch',
 ] as const;
 export type CustomIssueCode = (typeof CUSTOM_ISSUE_CODES)[number];

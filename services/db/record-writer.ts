@@ -33,7 +33,8 @@ export interface SaveRequest<Type extends RecordType> extends RecordKey<Type> {
 
 /** Emitted after a change to records or drafts has been committed. */
 export interface ChangeEvent {
-  origin: 'local' | 'remote' | 'draft';
+  /** `deviceOnly` is a change that is never synced, such as a draft. */
+  origin: 'local' | 'remote' | 'deviceOnly';
   /** Files that the changed records referred to before, and that may now be unreferenced. */
   previousMediaIds: string[];
 }

@@ -49,6 +49,8 @@ export function formatFieldValue(field: string, value: unknown, localizer: Local
     case 'at':
     case 'startAt':
       return localizer.formatDateTime(value as string);
+    case 'bmi':
+      return localizer.formatTenths(value as number);
     case 'course':
       return localizer.t('consultations.coursePlan', {
         name: (value as Course).name,

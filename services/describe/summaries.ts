@@ -87,7 +87,8 @@ export function describeAlertItem(
 }
 
 export function describeSeries({ measurement, first, latest, change }: Series, localizer: Localizer) {
-  const { t, messages, formatNumber, formatChange } = localizer;
+  const { t, messages, formatChange } = localizer;
+  const formatNumber = measurement.field === 'bmi' ? localizer.formatTenths : localizer.formatNumber;
   const withUnit = (number: string) => appendUnit(localizer, measurement.field, number);
   return {
     label:

@@ -5,6 +5,7 @@ import type { Phototype } from '~/models/records/facial-assessment';
 import type { SqlReader } from '~/services/db/database';
 import { listClientDrafts } from '~/services/db/drafts';
 import { listClientRecords, listConflictedRecords, selectRecords } from '~/services/db/record-queries';
+import { readIsFirstVisitClosed } from '~/services/first-visit';
 
 import { readClientVisits } from './clients';
 
@@ -57,17 +58,28 @@ async function readTotals(reader: SqlReader, clientId: string): Promise<FileTota
 
 /** Reads what the first screen of a file shows. Returns null for a missing or deleted client. */
 export async function readClientFile(reader: SqlReader, clientId: string, now: Date) {
-  const [latest, totals, visits, drafts, bodyAssessments, conflictedRecords] = await Promise.all([
-    readLatestRecords(reader, clientId),
-    readTotals(reader, clientId),
-    readClientVisits(reader, clientId, now),
-    listClientDrafts(reader, clientId),
-    listClientRecords(reader, { clientId, type: 'bodyAssessment' }),
-    listConflictedRecords(reader, clientId),
-  ]);
+  const [latest, totals, visits, drafts, bodyAssessments, conflictedRecords, isFirstVisitClosed] =
+    await Promise.all([
+      readLatestRecords(reader, clientId),
+      readTotals(reader, clientId),
+      readClientVisits(reader, clientId, now),
+      listClientDrafts(reader, clientId),
+      listClientRecords(reader, { clientId, type: 'bodyAssessment' }),
+      listConflictedRecords(reader, clientId),
+      readIsFirstVisitClosed(reader, clientId),
+    ]);
   if (!latest.client) return null;
   const measurements = buildMeasurementSeries(bodyAssessments.map((assessment) => assessment.data));
-  return { client: latest.client, latest, ...totals, ...visits, drafts, measurements, conflictedRecords };
+  return {
+    client: latest.client,
+    latest,
+    ...totals,
+    ...visits,
+    drafts,
+    measurements,
+    conflictedRecords,
+    isFirstVisitClosed,
+  };
 }
 
 /** Lists everything dated in a file, newest first within each type. */

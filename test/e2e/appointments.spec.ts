@@ -85,3 +85,14 @@ for (const timezoneId of ['America/Los_Angeles', 'Pacific/Tongatapu']) {
     });
   });
 }
+
+test('moving a cancelled appointment to a later day schedules it again', async ({ sampleApp: app }) => {
+  await app.pressCard('Lucía Ortega');
+  await app.pressButton('Cancelled');
+  await app.waitForText('Mark as scheduled again');
+  await app.pressButton('Edit');
+  await app.pressButton(/^Day:/);
+  await app.pickCalendarDay(5);
+  await app.saveForm();
+  await expect(app.getText(/^Scheduled$/)).toBeVisible();
+});

@@ -95,3 +95,24 @@ test('deleting an entry names it and returns to the timeline', async ({ sampleAp
   await app.pressButton('Delete');
   await expect(app.getText('Nothing dated yet')).toBeVisible();
 });
+
+test('an untouched history in the first visit is skipped, not marked as reviewed', async ({
+  newApp: app,
+}) => {
+  await app.addClient();
+  await app.pressButton('Start first visit');
+  await app.pressButton('Save and continue');
+  await app.waitForText('Step 2 of 4');
+  await app.pressButton('Back');
+  await app.waitForText('Step 1 of 4');
+  await app.pressButton('Back');
+  await expect(app.getControl('button', /^Medical history/)).toContainText('Not recorded');
+});
+
+test('"Still correct" is not offered while the history has unsaved changes', async ({ sampleApp: app }) => {
+  await app.openClient('Iris Tanaka');
+  await app.pressCard('^Medical history');
+  await app.waitForText('Still correct');
+  await app.fillFields({ Medications: 'Roacutan' });
+  await expect(app.getControl('button', 'Still correct')).toBeHidden();
+});

@@ -98,3 +98,13 @@ test('a template made in Settings fills in the names', async ({ sampleApp: app }
   await app.pressCard('Lash lift');
   await expect(app.getControl('textbox', 'Text')).toHaveValue('Nora Keane agrees with Marta Vidal.');
 });
+
+test('Back returns to the templates, where the draft can be resumed', async ({ sampleApp: app }) => {
+  await app.openClient('Nora Keane');
+  await app.pressCard('Consent forms');
+  await app.pressCard('Consent to a facial');
+  await app.fillFields({ 'Procedure and area': 'Half typed' });
+  await app.pressButton('Back');
+  await app.pressCard('Resume draft');
+  await expect(app.getControl('textbox', 'Procedure and area')).toHaveValue('Half typed');
+});

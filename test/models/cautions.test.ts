@@ -16,6 +16,8 @@ test.each([
   [{ medications: 'omeprazol, ISOTRETINOÍNA20mg' }, 'láser', ['ISOTRETINOÍNA20mg']],
   [{ medications: 'isotretinoin' }, 'dermaplaning', []],
   [{ medications: 'Sintrom' }, 'micro agujas', ['Sintrom']],
+  [{ medications: 'Roacután' }, 'TCA 15%', ['Roacután']],
+  [{ conditions: ['pacemaker'] }, 'Alta frecuencia', ['pacemaker']],
   [{ medications: 'aspirin' }, 'peel', []],
   [{ allergies: 'látex, aspirina' }, 'peels', ['aspirina']],
   [{ allergies: 'doxycycline' }, 'wax', []],
@@ -64,4 +66,11 @@ test.each([
   ['2027-01-08T12:00:00Z', true],
 ])('on %s, a review from 7 July is due: %s', (now, isDue) => {
   expect(isReviewDue(buildHistory({ reviewedAt: '2026-07-07T12:00:00Z' }), new Date(now))).toBe(isDue);
+});
+
+test.each([
+  ['Ninguna.', 0],
+  ['no latex', 1],
+])('the typed allergy "%s" gives %i alert items', (allergies, expectedCount) => {
+  expect(listAlertItems(buildHistory({ allergies }))).toHaveLength(expectedCount);
 });

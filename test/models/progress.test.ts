@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import { addCalendarDays } from '~/models/dates';
 import { compareFacialAssessments } from '~/models/facial-changes';
-import { buildMeasurementSeries, calculateBmi } from '~/models/progress';
+import { buildMeasurementSeries, calculateBmi, findRepeatedLabels } from '~/models/progress';
 import { getBlankData } from '~/models/records/blank-data';
 import { checkProperty } from '~/test/support/property';
 import { buildInstant } from '~/test/support/wire-records';
@@ -105,4 +105,8 @@ test('a facial field that one assessment left blank is not a change', () => {
     changedFields: ['hydration'],
     lesions: { cleared: ['acne'], appeared: ['scars'], remaining: ['spots'] },
   });
+});
+
+test('a label that repeats another or a standard measurement is found', () => {
+  expect(findRepeatedLabels(['waist', 'Knee', 'knee '], ['Waist'])).toEqual([0, 2]);
 });

@@ -18,10 +18,16 @@ export function createSqliteDriver(directory?: string): DatabaseDriver {
   return {
     async openConnection(fileName) {
       const sqlite = new Sqlite(directory ? join(directory, fileName) : ':memory:');
+      // better-sqlite3 frees a statement only at garbage collection, so each one is reused.
+      const statements = new Map<string, Sqlite.Statement>();
+      function prepareStatement(sql: string): Sqlite.Statement {
+        if (!statements.has(sql)) statements.set(sql, sqlite.prepare(sql));
+        return statements.get(sql)!;
+      }
       return {
         query: async <Row>(sql: string, parameters: SqlValue[] = []) =>
-          sqlite.prepare(sql).all(toBindings(sql, parameters)) as Row[],
-        execute: async (sql, parameters = []) => void sqlite.prepare(sql).run(toBindings(sql, parameters)),
+          prepareStatement(sql).all(toBindings(sql, parameters)) as Row[],
+        execute: async (sql, parameters = []) => void prepareStatement(sql).run(toBindings(sql, parameters)),
         async executeScript(sql) {
           // Like expo-sqlite, disk access lets the event loop run, so that a pending request is sent meanwhile.
           if (directory) await waitForImmediate();

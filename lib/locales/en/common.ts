@@ -30,10 +30,12 @@ export const commonMessages = {
     time: 'Time',
     hour: 'Hour',
     minutes: 'Minutes',
+    nothingToSave: 'Fill in at least one field before saving.',
     saveFailed: 'Not saved. What you wrote is still here.',
   },
   validation: {
     required: 'Fill in this field.',
+    repeatedMeasurement: 'This measurement is already in the form.',
     invalidEmail: 'Enter an address such as name@example.com.',
     invalidDate: 'Enter a real day, month and year.',
     invalidChoice: 'Choose one of the options.',

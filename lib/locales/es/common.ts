@@ -30,10 +30,12 @@ export const commonMessages = {
     time: 'Hora',
     hour: 'Hora',
     minutes: 'Minutos',
+    nothingToSave: 'Completa al menos un campo antes de guardar.',
     saveFailed: 'No se ha guardado. Lo que has escrito sigue aquí.',
   },
   validation: {
     required: 'Completa este campo.',
+    repeatedMeasurement: 'Esta medida ya está en el formulario.',
     invalidEmail: 'Escribe una dirección como nombre@example.com.',
     invalidDate: 'Escribe un día, un mes y un año válidos.',
     invalidChoice: 'Elige una de las opciones.',
