@@ -27,7 +27,11 @@ function createQueryClient(): QueryClient {
 function refreshRecordQueries(queryClient: QueryClient): void {
   const filter = { queryKey: [RECORDS_QUERY_KEY] };
   // Invalidation alone does not restart a first fetch, which may already have read the old rows.
-  void queryClient.cancelQueries(filter).then(() => queryClient.invalidateQueries(filter));
+  void queryClient.cancelQueries(filter).then(() => {
+    // Newest first, so that the visible screen reads before the ones under it.
+    for (const { queryKey } of queryClient.getQueryCache().findAll(filter).reverse())
+      void queryClient.invalidateQueries({ queryKey, exact: true });
+  });
 }
 
 function OpenAccountProvider({ account, children }: { account: Account; children: ReactNode }) {

@@ -8,8 +8,7 @@ import { EditButton } from '~/components/subscription/edit-buttons';
 import { Button, IconButton } from '~/components/ui/button';
 import { Calendar } from '~/components/ui/calendar';
 import { EmptyState } from '~/components/ui/empty-state';
-import { List } from '~/components/ui/list';
-import { Screen } from '~/components/ui/screen';
+import { ScrollScreen } from '~/components/ui/screen';
 import { Heading } from '~/components/ui/text';
 import { CalendarDaysIcon, CalendarPlusIcon, ChevronLeftIcon, ChevronRightIcon, PlusIcon } from '~/lib/icons';
 import { useLocalizer } from '~/lib/localizer-context';
@@ -33,6 +32,7 @@ export function AgendaScreen() {
     listAppointments(database, firstDay, daysInWeek),
   );
   const listDayItems = (listedDay: DateString) => query.data?.filter((item) => item.day === listedDay) ?? [];
+  const dayItems = listDayItems(day);
 
   function selectFromCalendar(date: Date): void {
     setChosenDay(toDateString(date));
@@ -80,7 +80,7 @@ export function AgendaScreen() {
   );
 
   return (
-    <Screen
+    <ScrollScreen
       title={t('appointments.agenda')}
       rightAction={
         <IconButton
@@ -97,22 +97,20 @@ export function AgendaScreen() {
         />
       }
     >
-      <List
-        items={listDayItems(day)}
-        renderItem={(item) => <AppointmentCard item={item} />}
-        header={header}
-        empty={
-          query.isSuccess ? (
-            <EmptyState
-              icon={CalendarPlusIcon}
-              title={t('clients.nothingBooked')}
-              message={t('appointments.freeDay')}
-            />
-          ) : (
-            <QueryPlaceholder query={query} />
-          )
-        }
-      />
-    </Screen>
+      {header}
+      {!query.isSuccess && <QueryPlaceholder query={query} />}
+      {query.isSuccess && dayItems.length === 0 && (
+        <EmptyState
+          icon={CalendarPlusIcon}
+          title={t('clients.nothingBooked')}
+          message={t('appointments.freeDay')}
+        />
+      )}
+      <View className="-mt-3">
+        {dayItems.map((item) => (
+          <AppointmentCard key={item.id} item={item} />
+        ))}
+      </View>
+    </ScrollScreen>
   );
 }

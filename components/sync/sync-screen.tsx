@@ -97,7 +97,7 @@ export function SyncScreen() {
               key={label}
               className="flex-row flex-wrap items-center justify-between gap-x-3 border-b border-border py-3.5"
             >
-              <Text className="min-w-40 flex-1">{label}</Text>
+              <Text className="grow basis-40">{label}</Text>
               <Text variant="label">{value}</Text>
             </View>
           ))}

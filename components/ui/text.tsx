@@ -1,5 +1,10 @@
 import { useContext } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import {
+  StyleSheet,
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
 
 import { TextScaleContext } from '~/lib/text-size';
 import { type ColorName, colors, fonts } from '~/lib/theme';
@@ -27,20 +32,31 @@ export interface TextProps extends NativeTextProps {
   color?: ColorName;
 }
 
-/** Returns the props that size a native text or text input. */
-export function useTypography(variant: TextVariant, color: ColorName) {
-  const scale = useContext(TextScaleContext);
+const textStyles = new Map<string, TextStyle>();
+
+/** Each style is built once, so that an unchanged text gets identical props. */
+function getTextStyle(variant: TextVariant, color: ColorName, scale: number): TextStyle {
+  const key = `${variant}/${color}/${scale}`;
+  const cachedStyle = textStyles.get(key);
+  if (cachedStyle) return cachedStyle;
   const { fontFamily, fontSize, lineHeight } = TEXT_VARIANTS[variant];
-  return {
-    maxFontSizeMultiplier: MAX_TOTAL_SCALE / scale,
-    style: {
+  const { text } = StyleSheet.create({
+    text: {
       fontFamily,
       fontSize: fontSize * scale,
       lineHeight: lineHeight * scale,
       color: colors[color],
       minWidth: 0,
     },
-  };
+  });
+  textStyles.set(key, text);
+  return text;
+}
+
+/** Returns the props that size a native text or text input. */
+export function useTypography(variant: TextVariant, color: ColorName) {
+  const scale = useContext(TextScaleContext);
+  return { maxFontSizeMultiplier: MAX_TOTAL_SCALE / scale, style: getTextStyle(variant, color, scale) };
 }
 
 export function Text({

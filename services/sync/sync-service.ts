@@ -10,7 +10,7 @@ import { readSyncState, updateSyncState } from './sync-state';
 import { readPendingCounts, type SyncStatus } from './sync-status';
 
 /** Lets the screen read and draw a save before sync uses the database. */
-const SAVE_DELAY_MS = 400;
+const SAVE_DELAY_MS = 600;
 const FIRST_RETRY_DELAY_MS = 2000;
 /** The longest retry delay, and the interval at which an idle app looks for changes from other devices. */
 const MAX_DELAY_MS = 120_000;
