@@ -70,7 +70,7 @@ export function AgendaScreen() {
   const header = (
     <View className="gap-2">
       {isCalendarOpen ? <Calendar value={toLocalDate(day)} onChange={selectFromCalendar} /> : weekPicker}
-      <View className="-mb-2 min-h-11 flex-row flex-wrap items-center justify-between gap-x-3">
+      <View className="-mb-2 min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-3">
         <Heading>{formatLongDate(day)}</Heading>
         {day !== today && (
           <Button variant="link" label={t('appointments.goToToday')} onPress={() => setChosenDay(null)} />
