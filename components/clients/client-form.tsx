@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useWatch } from 'react-hook-form';
 
 import { BirthDateField } from '~/components/form/birth-date-field';
@@ -65,8 +64,13 @@ function ClientFields() {
   );
 }
 
-/** Creates a client when `clientId` is omitted. */
-export function ClientForm({ clientId = null }: { clientId?: string | null }) {
+interface ClientFormProps {
+  /** Null creates a client. */
+  clientId: string | null;
+  onSaved?: (clientId: string) => void;
+}
+
+export function ClientForm({ clientId, onSaved }: ClientFormProps) {
   const { t } = useLocalizer();
   return (
     <RecordForm
@@ -74,7 +78,7 @@ export function ClientForm({ clientId = null }: { clientId?: string | null }) {
       clientId={clientId}
       recordId={clientId}
       title={t(clientId ? 'clients.edit' : 'clients.new')}
-      onSaved={clientId ? undefined : (id) => router.replace(getClientPath(id))}
+      onSaved={onSaved}
     >
       <ClientFields />
     </RecordForm>

@@ -11,9 +11,9 @@ import { CONTENT_COLUMN } from '~/lib/theme';
 
 import { ClientResults } from './client-results';
 
-export function AddClientButton() {
+export function AddClientButton({ onPress = () => navigateTo('/clients/new') }: { onPress?: () => void }) {
   const { t } = useLocalizer();
-  return <EditButton icon={PlusIcon} label={t('clients.add')} onPress={() => navigateTo('/clients/new')} />;
+  return <EditButton icon={PlusIcon} label={t('clients.add')} onPress={onPress} />;
 }
 
 function ClientSearch({ onSelect }: { onSelect?: (clientId: string) => void }) {
@@ -28,17 +28,18 @@ function ClientSearch({ onSelect }: { onSelect?: (clientId: string) => void }) {
   );
 }
 
-/** Opens the chosen client's file, unless `onSelect` uses the choice for something else. */
-export function ClientListScreen({
-  title,
-  onSelect,
-}: {
+interface ClientListScreenProps {
   title?: string;
+  /** Defaults to opening the client's file. */
   onSelect?: (clientId: string) => void;
-}) {
+  /** Defaults to opening the form of a new client. */
+  onAdd?: () => void;
+}
+
+export function ClientListScreen({ title, onSelect, onAdd }: ClientListScreenProps) {
   const { t } = useLocalizer();
   return (
-    <Screen title={title ?? t('clients.title')} footer={<AddClientButton />}>
+    <Screen title={title ?? t('clients.title')} footer={<AddClientButton onPress={onAdd} />}>
       <ClientSearch onSelect={onSelect} />
     </Screen>
   );

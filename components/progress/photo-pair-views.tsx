@@ -1,6 +1,7 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { useState } from 'react';
 import { Pressable, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { MediaImage } from '~/components/photos/media-image';
 import { PhotoViewer } from '~/components/photos/photo-viewer';
@@ -12,6 +13,8 @@ import { toLocalDate } from '~/models/dates';
 import type { PhotoPair } from '~/models/photo-comparison';
 
 const MIN_DAYS_SHOWN_AS_WEEKS = 14;
+/** Horizontal points before a drag starts, so that a vertical swipe still scrolls. */
+const DRAG_THRESHOLD = 8;
 
 function PairCaptions({ before, after }: PhotoPair) {
   const { t, formatShortDate } = useLocalizer();
@@ -60,27 +63,34 @@ export function SideBySideView({ pair, size }: { pair: PhotoPair; size: 'thumbna
   );
 }
 
-/** Lays the earlier photo over the later one, up to the slider's position. */
+/** Lays the earlier photo over the later one, up to a divider that a drag or the slider moves. */
 export function OverlayView({ pair }: { pair: PhotoPair }) {
   const { t } = useLocalizer();
   const [percent, setPercent] = useState(50);
   const [width, setWidth] = useState(0);
+  const dragGesture = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+    .onUpdate(({ x }) => setPercent(Math.round(Math.min(Math.max(x / width, 0), 1) * 100)));
   return (
     <View>
-      <View
-        className="aspect-square overflow-hidden rounded-2xl"
-        onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
-      >
-        <MediaImage mediaId={pair.after.id} label={t('progress.after')} size="full" />
+      <GestureDetector gesture={dragGesture} touchAction="pan-y">
         <View
-          className="absolute inset-y-0 left-0 overflow-hidden border-r-2 border-background"
-          style={{ width: `${percent}%` }}
+          collapsable={false}
+          className="aspect-square overflow-hidden rounded-2xl"
+          onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
         >
-          <View className="h-full" style={{ width }}>
-            <MediaImage mediaId={pair.before.id} label={t('progress.before')} size="full" />
+          <MediaImage mediaId={pair.after.id} label={t('progress.after')} size="full" />
+          <View
+            className="absolute inset-y-0 left-0 overflow-hidden border-r-2 border-background"
+            style={{ width: `${percent}%` }}
+          >
+            <View className="h-full" style={{ width }}>
+              <MediaImage mediaId={pair.before.id} label={t('progress.before')} size="full" />
+            </View>
           </View>
         </View>
-      </View>
+      </GestureDetector>
       <Slider
         label={t('progress.divider')}
         valueText={`${percent}%`}

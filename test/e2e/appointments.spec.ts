@@ -37,6 +37,17 @@ test('acceptance 8: an overlap warns, and saving still works', async ({ sampleAp
   await expect(app.getControl('button', /10:15.*Elena Marín/)).toBeVisible();
 });
 
+test('adding a client while booking continues to her appointment', async ({ sampleApp: app }) => {
+  await app.pressCard('Appointments');
+  await app.pressButton('Next week');
+  await app.pressButton('New appointment');
+  await app.addClient('Rosa', 'Vega');
+  await expect(app.getControl('button', /^Day:/)).toBeVisible();
+  await app.saveForm();
+  await expect(app.getControl('heading', 'Agenda')).toBeVisible();
+  await expect(app.getControl('button', /60 min.*Rosa Vega/)).toBeVisible();
+});
+
 test('a done appointment leads to its consultation and a follow-up', async ({
   sampleApp: app,
   server,

@@ -13,6 +13,7 @@ export default function NewAppointmentRoute() {
       onSelect={(clientId) =>
         router.replace({ pathname: getFormPath(clientId, 'appointment'), params: { day } })
       }
+      onAdd={() => router.replace({ pathname: '/clients/new', params: { day } })}
     />
   );
 }
