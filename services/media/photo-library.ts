@@ -47,6 +47,9 @@ export function createPhotoLibrary({
   createId,
 }: PhotoLibraryOptions) {
   async function createThumbnail(id: string, fileName: string): Promise<string | null> {
+    // An earlier task in the queue may have written the same thumbnail.
+    const existingUri = await media.directory.getFileUri(fileName);
+    if (existingUri) return existingUri;
     const photoUri = await media.getMediaUri(id);
     if (!photoUri) return null;
     await media.directory.writeFile(fileName, await imageEncoder.encodeJpeg(photoUri, THUMBNAIL_ENCODING));
