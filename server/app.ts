@@ -1,6 +1,7 @@
 import rateLimit from '@fastify/rate-limit';
 import { fastify, type FastifyInstance, type FastifyRequest } from 'fastify';
 
+import { drainConnections } from './connection-draining';
 import type { ServerContext } from './context';
 import { handleError, logError } from './error-handling';
 import { HttpError } from './http-error';
@@ -9,6 +10,7 @@ import { registerAccountRoutes } from './routes/account-routes';
 import { registerAuthRoutes } from './routes/auth-routes';
 
 const DEFAULT_BODY_LIMIT_BYTES = 16 * 1024;
+const DEFAULT_DRAIN_TIMEOUT_MS = 10_000;
 const REQUEST_TIMEOUT_MS = 5 * 60_000;
 
 export interface AppOptions {
@@ -19,6 +21,8 @@ export interface AppOptions {
   log?: { stream: { write(line: string): void }; level: 'info' | 'error' };
   /** Per IP address and server process, on each of the sign-up, sign-in and reset routes. */
   authRequestsPerMinute?: number;
+  /** How long closing the app waits for the requests in progress. */
+  drainTimeoutMs?: number;
 }
 
 /** Logs the route pattern, so that no id, query string, header or body reaches the log. */
@@ -55,6 +59,11 @@ export async function buildApp(context: ServerContext, options: AppOptions = {})
   let stopMaintenance: (() => Promise<void>) | undefined;
   app.addHook('onListen', (done) => {
     stopMaintenance = scheduleMaintenance(context, (error) => logError(app.log, error, 'Maintenance failed'));
+    done();
+  });
+  app.addHook('preClose', (done) => {
+    if (app.server.listening)
+      drainConnections(app.server, options.drainTimeoutMs ?? DEFAULT_DRAIN_TIMEOUT_MS);
     done();
   });
   app.addHook('onClose', async () => {
