@@ -1,3 +1,4 @@
+import { daysInWeek } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { isSameYear } from 'date-fns/isSameYear';
 
@@ -104,6 +105,9 @@ export function createLocalizer(language: Language, settings: RegionalSettings, 
     /** True where times end in AM or PM, and so need more width. */
     showsDayPeriod: () => !formatTime(new Date(2001, 0, 15, 23)).includes('23'),
     formatHour: defineDateFormat({ hour: 'numeric', ...clockOptions }),
+    /** 0 for the first day of the week in her region. */
+    getWeekdayIndex: (value: DateValue) =>
+      (toDate(value).getDay() - settings.firstWeekday + daysInWeek) % daysInWeek,
     formatWeekdayInitial: defineDateFormat({ weekday: 'narrow' }),
     /** "12 Dec 2026, 11:30" */
     formatDateTime: (value: DateValue) => `${formatDate(value)}, ${formatTime(value)}`,

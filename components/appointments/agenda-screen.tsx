@@ -20,14 +20,11 @@ import { AppointmentCard } from './appointment-card';
 import { WeekStrip } from './week-strip';
 
 export function AgendaScreen() {
-  const { t, today, firstWeekday, formatMonth, formatLongDate } = useLocalizer();
+  const { t, today, getWeekdayIndex, formatMonth, formatLongDate } = useLocalizer();
   const [chosenDay, setChosenDay] = useState<DateString | null>(null);
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
   const day = chosenDay ?? today;
-  const firstDay = addCalendarDays(
-    day,
-    -((toLocalDate(day).getDay() - firstWeekday + daysInWeek) % daysInWeek),
-  );
+  const firstDay = addCalendarDays(day, -getWeekdayIndex(day));
   const query = useAccountQuery(['week', firstDay], ({ database }) =>
     listAppointments(database, firstDay, daysInWeek),
   );

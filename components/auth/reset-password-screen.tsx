@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { EMAIL_INPUT_PROPS, PasswordField, TextField } from '~/components/form/text-field';
+import { PasswordField, TextField } from '~/components/form/text-field';
 import { useAction } from '~/components/shell/use-action';
 import { Button } from '~/components/ui/button';
 import { Notice } from '~/components/ui/notice';
@@ -18,6 +18,7 @@ import {
 } from '~/models/auth';
 import { useSession } from '~/providers/session';
 
+import { AccountEmailField } from './account-email-field';
 import { RequestForm } from './request-form';
 
 function RequestCodeStep({ email, onSent }: { email: string; onSent: (email: string) => void }) {
@@ -36,13 +37,7 @@ function RequestCodeStep({ email, onSent }: { email: string; onSent: (email: str
           <StepProgress step={1} total={2} name={t('reset.addressStep')} />
           <Heading variant="display">{t('reset.requestTitle')}</Heading>
           <Text color="muted-foreground">{t('reset.requestMessage')}</Text>
-          <TextField
-            control={control}
-            name="email"
-            label={t('auth.email')}
-            autoComplete="email"
-            {...EMAIL_INPUT_PROPS}
-          />
+          <AccountEmailField />
           <Notice
             tone="primary"
             icon={LockIcon}

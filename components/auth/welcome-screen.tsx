@@ -6,7 +6,7 @@ import { z } from 'zod';
 
 import { FormScreen } from '~/components/form/form-screen';
 import { createSchemaResolver } from '~/components/form/resolver';
-import { EMAIL_INPUT_PROPS, NAME_INPUT_PROPS, PasswordField, TextField } from '~/components/form/text-field';
+import { NAME_INPUT_PROPS, PasswordField, TextField } from '~/components/form/text-field';
 import { AppIcon, Wordmark } from '~/components/shell/brand';
 import { useAction } from '~/components/shell/use-action';
 import { Button } from '~/components/ui/button';
@@ -22,6 +22,8 @@ import {
   TRIAL_DAYS,
 } from '~/models/auth';
 import { useSession, useSessionState } from '~/providers/session';
+
+import { AccountEmailField } from './account-email-field';
 
 const SCHEMAS = { signUp: signUpRequestSchema, signIn: signInRequestSchema.extend({ name: z.string() }) };
 
@@ -83,13 +85,7 @@ export function WelcomeScreen() {
             {...NAME_INPUT_PROPS}
           />
         )}
-        <TextField
-          control={control}
-          name="email"
-          label={t('auth.email')}
-          autoComplete="email"
-          {...EMAIL_INPUT_PROPS}
-        />
+        <AccountEmailField />
         <PasswordField
           control={control}
           name="password"

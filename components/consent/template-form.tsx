@@ -4,7 +4,7 @@ import { RecordForm } from '~/components/records/record-form';
 import { PlaceholderScreen } from '~/components/shell/status-screens';
 import { useAction } from '~/components/shell/use-action';
 import { Button } from '~/components/ui/button';
-import { requestConfirmation } from '~/components/ui/confirm-dialog';
+import { requestDeleteConfirmation } from '~/components/ui/confirm-dialog';
 import { navigateBack } from '~/components/ui/screen';
 import { TrashIcon } from '~/lib/icons';
 import { useLocalizer } from '~/lib/localizer-context';
@@ -20,15 +20,7 @@ function DeleteTemplateButton({ template }: { template: Template }) {
 
   async function confirmDeletion(): Promise<void> {
     const message = t('templates.deleteMessage', { title: template.title });
-    if (
-      !(await requestConfirmation({
-        title: t('templates.delete'),
-        message,
-        confirmLabel: t('common.delete'),
-        isDestructive: true,
-      }))
-    )
-      return;
+    if (!(await requestDeleteConfirmation(t, { title: t('templates.delete'), message }))) return;
     await deleteTemplate(writer, template);
     navigateBack();
   }

@@ -7,7 +7,7 @@ import { getClientPath, getFormPath, navigateTo } from '~/components/shell/route
 import { useAction } from '~/components/shell/use-action';
 import { EditButton, EditIconButton } from '~/components/subscription/edit-buttons';
 import { Button } from '~/components/ui/button';
-import { requestConfirmation } from '~/components/ui/confirm-dialog';
+import { requestDeleteConfirmation } from '~/components/ui/confirm-dialog';
 import { navigateBack, ScrollScreen } from '~/components/ui/screen';
 import { Heading, Text } from '~/components/ui/text';
 import { showToast } from '~/components/ui/toast';
@@ -50,15 +50,7 @@ function DeleteEntryButton({ entry }: { entry: AppRecord<EntryType> }) {
     const names = { title: summarizeEntry(entry, localizer).title, date: formatDate(getEntryDate(entry)) };
     const hasPhotos = 'photoIds' in entry.data && entry.data.photoIds.length > 0;
     const message = t(hasPhotos ? 'entries.deleteWithPhotosMessage' : 'entries.deleteMessage', names);
-    if (
-      !(await requestConfirmation({
-        title: label,
-        message,
-        confirmLabel: t('common.delete'),
-        isDestructive: true,
-      }))
-    )
-      return;
+    if (!(await requestDeleteConfirmation(t, { title: label, message }))) return;
     await writer.deleteRecord(entry);
     navigateBack();
     showToast(t('common.deleted'));

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 
 import { useAction } from '~/components/shell/use-action';
 import { Button } from '~/components/ui/button';
-import { requestConfirmation } from '~/components/ui/confirm-dialog';
+import { requestDeleteConfirmation } from '~/components/ui/confirm-dialog';
 import { showToast } from '~/components/ui/toast';
 import { TrashIcon } from '~/lib/icons';
 import { useLocalizer } from '~/lib/localizer-context';
@@ -18,11 +18,9 @@ export function DeleteClientButton({ client }: { client: AppRecord<'client'> }) 
   const name = getFullName(client.data);
 
   async function deleteClient(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+    const isConfirmed = await requestDeleteConfirmation(t, {
       title: t('file.deleteTitle', { name }),
       message: t('file.deleteMessage', { days: RETENTION_DAYS }),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
     });
     if (!isConfirmed) return;
     await writer.deleteRecord(client);

@@ -45,10 +45,10 @@ function DayCell({ day, value, maxDate, onChange }: CalendarProps & { day: Date 
 }
 
 export function Calendar(props: CalendarProps) {
-  const { t, firstWeekday, formatMonth, formatWeekdayInitial } = useLocalizer();
+  const { t, getWeekdayIndex, formatMonth, formatWeekdayInitial } = useLocalizer();
   const [month, setMonth] = useState(() => startOfMonth(props.value));
   const nextMonth = addMonths(month, 1);
-  const leadingDayCount = (month.getDay() - firstWeekday + daysInWeek) % daysInWeek;
+  const leadingDayCount = getWeekdayIndex(month);
   const days = Array.from({ length: leadingDayCount + getDaysInMonth(month) }, (_, index) =>
     setDate(month, index - leadingDayCount + 1),
   );

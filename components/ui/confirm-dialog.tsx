@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Keyboard, ScrollView, View } from 'react-native';
 import { create } from 'zustand';
 
+import type { Localizer } from '~/lib/localizer';
 import { useLocalizer } from '~/lib/localizer-context';
 
 import { Button } from './button';
@@ -28,6 +29,13 @@ export function requestConfirmation(question: Question): Promise<boolean> {
   closeConfirmDialog();
   Keyboard.dismiss();
   return new Promise((resolve) => useDialogStore.setState({ question, resolve }));
+}
+
+export function requestDeleteConfirmation(
+  t: Localizer['t'],
+  question: Pick<Question, 'title' | 'message'>,
+): Promise<boolean> {
+  return requestConfirmation({ ...question, confirmLabel: t('common.delete'), isDestructive: true });
 }
 
 function ConfirmDialog({ question }: { question: Question }) {

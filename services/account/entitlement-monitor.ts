@@ -1,4 +1,4 @@
-import { millisecondsInMinute } from 'date-fns/constants';
+import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Instant } from '~/models/dates';
@@ -100,7 +100,7 @@ export async function createEntitlementMonitor(
       const unsubscribe = lifecycle.subscribeToResume(checkAll);
       const statusTimer = setInterval(updateStatus, millisecondsInMinute);
       // A tablet can stay in the foreground for longer than the grace period.
-      const checkTimer = setInterval(checkAll, 60 * millisecondsInMinute);
+      const checkTimer = setInterval(checkAll, millisecondsInHour);
       return () => {
         unsubscribe();
         clearInterval(statusTimer);
