@@ -15,7 +15,7 @@ import type { ServerContext } from '../context';
 import type { AccountTransaction } from '../store/store';
 import { applyRecord, preserveSignedCopy } from './apply-record';
 import { createChangeSet } from './change-set';
-import { pullRecords } from './pull';
+import { isCursorUpToDate } from './pull';
 
 /** A push repeated later than this is merged again, which at worst reports a conflict with itself. */
 const PUSH_ID_RETENTION_DAYS = 90;
@@ -109,6 +109,6 @@ export async function pushRecords(
     return { results, epoch, serverTime: clock.now().toISOString() };
   });
   if (request.since === undefined) return response;
-  const page = await pullRecords(context, accountId, { since: request.since, writerId: request.writerId });
-  return { ...response, isUpToDate: page.records.length === 0 && !page.hasMore };
+  const { since, writerId } = request;
+  return { ...response, isUpToDate: await isCursorUpToDate(context, accountId, { since, writerId }) };
 }

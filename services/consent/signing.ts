@@ -2,7 +2,6 @@ import { fillPlaceholders, type Stroke } from '~/models/consent';
 import type { AppRecord, RecordData } from '~/models/records';
 import { getFullName } from '~/models/records/client';
 import type { Account } from '~/services/account/account';
-import { findRecord } from '~/services/db/record-queries';
 import { readProfile } from '~/services/queries/profile';
 
 type ConsentForm = AppRecord<'consentForm'>;
@@ -17,9 +16,9 @@ export interface Signature {
 export async function resolveConsentText(
   account: Pick<Account, 'database' | 'professional'>,
   form: ConsentForm,
+  client: AppRecord<'client'>,
 ): Promise<ConsentForm> {
-  const client = await findRecord(account.database, { type: 'client', id: form.clientId ?? '' });
-  if (form.data.status !== 'draft' || !client) return form;
+  if (form.data.status !== 'draft') return form;
   const { name: professionalName, businessName, licenseNo } = await readProfile(account);
   const data = {
     ...form.data,

@@ -34,6 +34,7 @@ export interface ExportContext extends Pick<Account, 'database' | 'media' | 'pro
 async function loadRecords(
   context: ExportContext,
   { clientId, sections, recordId }: ExportRequest,
+  client: AppRecord<'client'>,
 ): Promise<AppRecord[]> {
   const lists = await Promise.all(
     sections.map((type) => listClientRecords(context.database, { clientId, type })),
@@ -41,7 +42,7 @@ async function loadRecords(
   const records = lists.flat().filter((record) => recordId === undefined || record.id === recordId);
   return Promise.all(
     records.map(async (record) =>
-      record.type === 'consentForm' ? resolveConsentText(context, record) : record,
+      record.type === 'consentForm' ? resolveConsentText(context, record, client) : record,
     ),
   );
 }
@@ -87,7 +88,7 @@ export async function buildPdfSource(context: ExportContext, request: ExportRequ
   const client = await findRecord(database, { type: 'client', id: request.clientId });
   if (!client) throw new Error(`No client with id ${request.clientId}`);
 
-  const records = await loadRecords(context, request);
+  const records = await loadRecords(context, request, client);
   const soleRecord = records.find((record) => record.id === request.recordId);
   const content = {
     profile: await readProfile(context),

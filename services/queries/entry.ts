@@ -12,6 +12,6 @@ export async function readEntry<Type extends EntryType>(
   const client =
     record && (await findRecord(account.database, { type: 'client', id: record.clientId ?? '' }));
   if (!record || !client) return null;
-  const entry = record.type === 'consentForm' ? await resolveConsentText(account, record) : record;
+  const entry = record.type === 'consentForm' ? await resolveConsentText(account, record, client) : record;
   return { entry: entry as AppRecord<Type>, client };
 }

@@ -107,6 +107,7 @@ test('the client signs the text that she read, even if the draft changed meanwhi
   const displayedForm = await resolveConsentText(
     { ...storage, professional: { id: randomUUID(), name: 'Marta' } },
     form,
+    client,
   );
   await storage.editRecord(form, { body: 'Changed on the tablet' });
   await signAsClient(storage, displayedForm, { strokes: [], png: new Uint8Array([1]) });
