@@ -37,7 +37,7 @@ test('the camera lays the previous photo over the view and takes a photo', async
   await app.pressButton('New facial assessment');
   await app.pressButton('Camera');
   await expect(app.getControl('img', 'Previous photo, as a guide')).toBeVisible();
-  await app.pressButton('Take photo');
+  await app.capturePhoto();
   await expect(app.getControl('button', 'Photo 1 of 1')).toBeVisible();
 });
 

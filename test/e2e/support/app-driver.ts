@@ -96,6 +96,14 @@ export function createAppDriver(page: Page, language: Language = 'en') {
       });
     },
 
+    async capturePhoto(): Promise<void> {
+      // In a browser, expo-camera reports readiness before the first frame, and refuses a capture until then.
+      await page.waitForFunction(
+        () => document.querySelector('video')?.readyState === HTMLMediaElement.HAVE_ENOUGH_DATA,
+      );
+      await pressButton(messages.photos.capture);
+    },
+
     async openClient(name: string): Promise<void> {
       await openHome();
       await page.getByRole('searchbox').fill(name);

@@ -95,7 +95,7 @@ export async function tourForms(app: AppDriver, visitScreen: ScreenVisitor): Pro
       visitScreen('face-map'),
     );
     await pressButton(messages.photos.camera).then(() => visitScreen('camera'));
-    await pressButton(messages.photos.capture);
+    await app.capturePhoto();
     await pressButton(/^(Photo|Foto) 1/).then(() => visitScreen('photo-viewer'));
     await pressButton(messages.common.close);
   });
