@@ -39,10 +39,15 @@ export function useFormPhotos(clientId: string) {
     await waitForAll(imports);
   }
 
-  const recoverInterruptedPicks = useEffectEvent(
-    () => void runAction(() => photoLibrary.takeInterruptedPicks(formKey).then(addPhotos)),
+  // The check is a separate action, because a running action disables the photo buttons and ignores their presses.
+  const { runAction: runRecovery } = useAction({ fallbackMessage: t('photos.importFailed') });
+  const recoverInterruptedPicks = useEffectEvent(() =>
+    runRecovery(async () => {
+      const temporaryUris = await photoLibrary.takeInterruptedPicks(formKey);
+      if (temporaryUris.length > 0) await runAction(() => addPhotos(temporaryUris));
+    }),
   );
-  useEffect(() => recoverInterruptedPicks(), []);
+  useEffect(() => void recoverInterruptedPicks(), []);
 
   return {
     isBusy,

@@ -87,6 +87,18 @@ test('a photo picked while the app was ended returns to the form that asked for 
   expect(await screen.findByRole('button', { name: 'Photo 1 of 1' })).toBeOnTheScreen();
 });
 
+test('the library opens while the check for an interrupted pick is pending', async () => {
+  const { photoSources } = await renderClientFile();
+  photoSources.takeInterruptedPicks.mockReturnValue(new Promise(() => undefined));
+  await pressButton(/Facial assessment/);
+  await pressButton('Library');
+  await pressButton('Back');
+  await pressButton(/^Facial assessment/);
+  await waitFor(() => expect(photoSources.takeInterruptedPicks).toHaveBeenCalled());
+  await pressButton('Library');
+  expect(photoSources.pickFromLibrary).toHaveBeenCalledTimes(2);
+});
+
 test('a build without a store adapter says that purchases are unavailable', async () => {
   await renderApp();
   await pressButton('Settings');

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 import { useImperativeHandle } from 'react';
@@ -83,16 +83,20 @@ export async function renderApp(overrides: Partial<Dependencies> = {}) {
   return { ...dependencies, account, ...createRecordFactory(() => account.writer) };
 }
 
-export async function pressControl(role: string, name: string | RegExp): Promise<void> {
-  const control = await screen.findByRole(role, { name, disabled: false });
-  await act(async () => fireEvent.press(control));
+/** `fireOnElement` queries and fires in one synchronous step, so that no render can replace the element in between. */
+async function fireWhenFound(fireOnElement: () => void): Promise<void> {
+  await waitFor(fireOnElement);
+  await act(async () => undefined);
+}
+
+export function pressControl(role: string, name: string | RegExp): Promise<void> {
+  return fireWhenFound(() => void fireEvent.press(screen.getByRole(role, { name, disabled: false })));
 }
 
 export const pressButton = (name: string | RegExp) => pressControl('button', name);
 
-export async function fillField(label: string, text: string): Promise<void> {
-  const input = await screen.findByLabelText(label);
-  await act(async () => fireEvent.changeText(input, text));
+export function fillField(label: string, text: string): Promise<void> {
+  return fireWhenFound(() => void fireEvent.changeText(screen.getByLabelText(label), text));
 }
 
 export async function renderClientFile() {
