@@ -1,4 +1,4 @@
-import { createTaskQueue } from '~/services/task-queue';
+import { Semaphore } from 'async-mutex';
 
 import { MIGRATIONS } from './migrations';
 
@@ -14,6 +14,9 @@ const CONNECTION_SETTINGS = `
   -- Each page of a large sync touches most index pages. These keep them cached and checkpoint them less often.
   PRAGMA cache_size = -10000;
   PRAGMA wal_autocheckpoint = 2500`;
+
+/** Each read takes several round trips to the database thread, so a screen's reads overlap. */
+const MAX_CONCURRENT_READS = 8;
 
 export type SqlValue = string | number | null;
 
@@ -35,7 +38,10 @@ export interface DatabaseDriver {
   deleteDatabase(fileName: string): Promise<void>;
 }
 
-/** One SQLite connection behind a queue, so that no statement runs inside another caller's transaction. */
+/**
+ * One SQLite connection behind a first-in, first-out queue. Consecutive reads overlap. A write or transaction runs
+ * alone, so that no statement runs inside another caller's transaction.
+ */
 export interface Database extends SqlExecutor {
   /** `task` must use only its `transaction` argument: a call on the database itself would deadlock. */
   runTransaction<Result>(task: (transaction: SqlExecutor) => Promise<Result>): Promise<Result>;
@@ -84,11 +90,13 @@ export async function openDatabase(driver: DatabaseDriver, fileName: string): Pr
     throw error;
   }
 
-  const enqueueTask = createTaskQueue();
+  const semaphore = new Semaphore(MAX_CONCURRENT_READS);
+  const runAlone = <Result>(task: () => Promise<Result>) =>
+    semaphore.runExclusive(task, { weight: MAX_CONCURRENT_READS });
   return {
-    query: (sql, parameters) => enqueueTask(() => connection.query(sql, parameters)),
-    execute: (sql, parameters) => enqueueTask(() => connection.execute(sql, parameters)),
-    runTransaction: (task) => enqueueTask(() => runTransaction(connection, () => task(connection))),
-    close: () => enqueueTask(() => connection.close()),
+    query: (sql, parameters) => semaphore.runExclusive(() => connection.query(sql, parameters)),
+    execute: (sql, parameters) => runAlone(() => connection.execute(sql, parameters)),
+    runTransaction: (task) => runAlone(() => runTransaction(connection, () => task(connection))),
+    close: () => runAlone(() => connection.close()),
   };
 }
