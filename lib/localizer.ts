@@ -80,9 +80,10 @@ export function createLocalizer(language: Language, settings: RegionalSettings, 
   }
 
   function formatShortDate(value: DateValue): string {
+    const date = toDate(value);
     const isYearObvious =
-      isSameYear(toDate(value), startOfToday) || Math.abs(countDaysFromToday(value)) <= MAX_DAYS_WITHOUT_YEAR;
-    return isYearObvious ? formatDayAndMonth(value) : formatDate(value);
+      isSameYear(date, startOfToday) || Math.abs(countDaysFromToday(date)) <= MAX_DAYS_WITHOUT_YEAR;
+    return isYearObvious ? formatDayAndMonth(date) : formatDate(date);
   }
 
   const formatRelativeDate = (value: DateValue) => findRelativeDay(value) ?? formatShortDate(value);

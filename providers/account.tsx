@@ -1,4 +1,4 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { notifyManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
@@ -17,6 +17,9 @@ export const MEDIA_QUERY_KEY = 'media';
 const [AccountContext, useAccount] = createRequiredContext<Account>('Account');
 export { useAccount };
 
+// The default, a timer, lets a frame be drawn between a query's result and its render.
+notifyManager.setScheduler(queueMicrotask);
+
 function createQueryClient(): QueryClient {
   // Queries read SQLite: they need no network, stay fresh until a change, and are not kept once off screen.
   return new QueryClient({
@@ -24,14 +27,19 @@ function createQueryClient(): QueryClient {
   });
 }
 
-function refreshRecordQueries(queryClient: QueryClient): void {
+async function refreshRecordQueries(queryClient: QueryClient): Promise<void> {
   const filter = { queryKey: [RECORDS_QUERY_KEY] };
   // Invalidation alone does not restart a first fetch, which may already have read the old rows.
-  void queryClient.cancelQueries(filter).then(() => {
-    // Newest first, so that the visible screen reads before the ones under it.
-    for (const { queryKey } of queryClient.getQueryCache().findAll(filter).reverse())
-      void queryClient.invalidateQueries({ queryKey, exact: true });
-  });
+  await queryClient.cancelQueries(filter);
+  await queryClient.invalidateQueries({ ...filter, refetchType: 'none' });
+  // Lets the navigation that follows a save unmount the form's queries and mount the next screen's.
+  await new Promise((resolve) => setTimeout(resolve));
+  // Newest first, so that the visible screen reads and draws before the ones under it.
+  for (const { queryKey } of queryClient.getQueryCache().findAll(filter).reverse())
+    await queryClient.refetchQueries(
+      { queryKey, exact: true, stale: true, type: 'active' },
+      { cancelRefetch: false },
+    );
 }
 
 function OpenAccountProvider({ account, children }: { account: Account; children: ReactNode }) {
@@ -39,7 +47,10 @@ function OpenAccountProvider({ account, children }: { account: Account; children
   const now = useCurrentTime();
   const mountTime = useRef(now);
 
-  useEffect(() => account.changes.subscribe(() => refreshRecordQueries(queryClient)), [account, queryClient]);
+  useEffect(
+    () => account.changes.subscribe(() => void refreshRecordQueries(queryClient)),
+    [account, queryClient],
+  );
   useEffect(
     () =>
       account.media.additions.subscribe(
@@ -49,7 +60,7 @@ function OpenAccountProvider({ account, children }: { account: Account; children
   );
   // The last visit and the next appointment depend on the time.
   useEffect(() => {
-    if (now !== mountTime.current) refreshRecordQueries(queryClient);
+    if (now !== mountTime.current) void refreshRecordQueries(queryClient);
   }, [now, queryClient]);
 
   return (

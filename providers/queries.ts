@@ -1,12 +1,11 @@
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
 
 import { listFindings } from '~/models/cautions';
-import type { EntryType, RecordType } from '~/models/records';
+import type { RecordType } from '~/models/records';
 import type { Account } from '~/services/account/account';
 import { findRecord, listClientRecords } from '~/services/db/record-queries';
 import { readLatestRecords, toCautionSources } from '~/services/queries/client-file';
 import { type ClientSummary, searchClients } from '~/services/queries/clients';
-import { readEntry } from '~/services/queries/entry';
 import { type Profile, readProfile } from '~/services/queries/profile';
 
 import { RECORDS_QUERY_KEY, useAccount } from './account';
@@ -42,10 +41,6 @@ export function useClientRecords<Type extends RecordType>(clientId: string, type
   );
 }
 
-export function useEntry<Type extends EntryType>(type: Type, id: string) {
-  return useAccountQuery(['entry', type, id], (account) => readEntry(account, { type, id }));
-}
-
 export function useProfile(): Profile {
   const { professional } = useAccount();
   return useAccountQuery(['profile'], readProfile).data ?? professional;
@@ -62,13 +57,14 @@ function flattenPages({ pages }: { pages: ClientSummary[][] }): ClientSummary[] 
   return pages.flat();
 }
 
-export function useClientSearch(query: string) {
+export function useClientSearch(query: string, isEnabled: boolean) {
   const { database } = useAccount();
   const { clock } = useDependencies();
   return useInfiniteQuery({
     queryKey: [RECORDS_QUERY_KEY, 'clientSearch', query],
     queryFn: ({ pageParam }) =>
       searchClients(database, { query, offset: pageParam, limit: CLIENT_PAGE_SIZE, now: clock.now() }),
+    enabled: isEnabled,
     initialPageParam: 0,
     getNextPageParam: (lastPage, pages) =>
       lastPage.length === CLIENT_PAGE_SIZE ? pages.length * CLIENT_PAGE_SIZE : null,

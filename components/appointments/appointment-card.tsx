@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { AppointmentBadge } from '~/components/entries/status-badges';
 import { MedicalMark } from '~/components/medical/medical-alert';
-import { getEntryPath, navigateTo } from '~/components/shell/routes';
+import { useOpenRecord } from '~/components/shell/use-open-record';
 import { Card } from '~/components/ui/card';
 import { Text } from '~/components/ui/text';
 import { useLocalizer } from '~/lib/localizer-context';
@@ -23,10 +23,11 @@ export const AppointmentCard = memo(function AppointmentCard({
   const localizer = useLocalizer();
   const { t, formatTime, formatShortDate } = localizer;
   const timeColumnClass = localizer.showsDayPeriod() ? 'min-w-[76px]' : 'min-w-[52px]';
+  const openRecord = useOpenRecord();
   const isCompact = useIsCompact();
   return (
     <Card
-      onPress={() => navigateTo(getEntryPath({ clientId: client.id, type: 'appointment', id }))}
+      onPress={() => openRecord({ clientId: client.id, type: 'appointment', id })}
       className={`mt-3 px-3.5 ${isCompact ? 'gap-1' : 'flex-row gap-3'}`}
     >
       <View className={isCompact ? 'flex-row items-baseline gap-2' : timeColumnClass}>

@@ -3,13 +3,14 @@ import { View } from 'react-native';
 
 import { navigateTo } from '~/components/shell/routes';
 import { EditButton } from '~/components/subscription/edit-buttons';
+import { List } from '~/components/ui/list';
 import { Screen } from '~/components/ui/screen';
 import { SearchInput } from '~/components/ui/search-input';
 import { PlusIcon } from '~/lib/icons';
 import { useLocalizer } from '~/lib/localizer-context';
 import { CONTENT_COLUMN } from '~/lib/theme';
 
-import { ClientResults } from './client-results';
+import { useClientList } from './use-client-list';
 
 export function AddClientButton({ onPress = () => navigateTo('/clients/new') }: { onPress?: () => void }) {
   const { t } = useLocalizer();
@@ -18,12 +19,13 @@ export function AddClientButton({ onPress = () => navigateTo('/clients/new') }: 
 
 function ClientSearch({ onSelect }: { onSelect?: (clientId: string) => void }) {
   const [query, setQuery] = useState('');
+  const clientList = useClientList(query, { onSelect });
   return (
     <>
       <View className="py-1" style={CONTENT_COLUMN}>
         <SearchInput value={query} onChange={setQuery} />
       </View>
-      <ClientResults query={query} onSelect={onSelect} />
+      <List {...clientList} />
     </>
   );
 }

@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { MedicalMark } from '~/components/medical/medical-alert';
+import { useOpenRecord } from '~/components/shell/use-open-record';
 import { Avatar } from '~/components/ui/avatar';
 import { Text } from '~/components/ui/text';
 import { joinParts } from '~/lib/localizer';
@@ -15,13 +16,16 @@ export const ClientRow = memo(function ClientRow({
   onSelect,
 }: {
   client: ClientSummary;
-  onSelect: (clientId: string) => void;
+  /** Defaults to opening the client's file. */
+  onSelect?: (clientId: string) => void;
 }) {
   const localizer = useLocalizer();
+  const openRecord = useOpenRecord();
+  const { id } = client;
   return (
     <Pressable
       role="button"
-      onPress={() => onSelect(client.id)}
+      onPress={() => (onSelect ? onSelect(id) : openRecord({ type: 'client', id, clientId: id }))}
       className="flex-row items-center gap-3 border-b border-border py-3 active:bg-tile"
     >
       <Avatar names={[client.firstName, client.lastName]} />

@@ -12,7 +12,7 @@ import { useLocalizer } from '~/lib/localizer-context';
 import type { AppRecord } from '~/models/records';
 import { useAccount } from '~/providers/account';
 import { useDependencies } from '~/providers/dependencies';
-import { useEntry } from '~/providers/queries';
+import { useEntry } from '~/providers/screen-queries';
 import { signAsClient } from '~/services/consent/signing';
 import { describeSigners } from '~/services/describe/signers';
 

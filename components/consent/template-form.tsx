@@ -3,6 +3,7 @@ import { useRecordFields } from '~/components/records/form-context';
 import { RecordForm } from '~/components/records/record-form';
 import { PlaceholderScreen } from '~/components/shell/status-screens';
 import { useAction } from '~/components/shell/use-action';
+import { useRunWhenFocused } from '~/components/shell/use-run-when-focused';
 import { Button } from '~/components/ui/button';
 import { requestDeleteConfirmation } from '~/components/ui/confirm-dialog';
 import { navigateBack } from '~/components/ui/screen';
@@ -17,12 +18,13 @@ function DeleteTemplateButton({ template }: { template: Template }) {
   const { t } = useLocalizer();
   const { writer } = useAccount();
   const { runAction } = useAction();
+  const runWhenFocused = useRunWhenFocused();
 
   async function confirmDeletion(): Promise<void> {
     const message = t('templates.deleteMessage', { title: template.title });
     if (!(await requestDeleteConfirmation(t, { title: t('templates.delete'), message }))) return;
     await deleteTemplate(writer, template);
-    navigateBack();
+    runWhenFocused(navigateBack);
   }
 
   return (

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 
 import { PhotoStrip } from '~/components/photos/photo-strip';
-import { getEntryPath, navigateTo } from '~/components/shell/routes';
+import { useOpenRecord } from '~/components/shell/use-open-record';
 import { Card } from '~/components/ui/card';
 import { Text } from '~/components/ui/text';
 import { capitalizeText } from '~/lib/localizer';
@@ -22,10 +22,11 @@ interface EntryCardProps {
 
 export const EntryCard = memo(function EntryCard({ entry, courses = [], isTinted }: EntryCardProps) {
   const localizer = useLocalizer();
+  const openRecord = useOpenRecord();
   const { title, lines } = summarizeEntry(entry, localizer);
   const session = describeCourseSession(courses, entry.id, localizer);
   return (
-    <Card isTinted={isTinted} onPress={() => navigateTo(getEntryPath(entry))} className="px-3.5">
+    <Card isTinted={isTinted} onPress={() => openRecord(entry)} className="px-3.5">
       <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
         <Text variant="label" numberOfLines={3} className="max-w-full grow basis-2/3">
           {title}

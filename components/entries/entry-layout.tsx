@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { ConflictNotices } from '~/components/records/conflict-notices';
 import { getClientPath, getFormPath, navigateTo } from '~/components/shell/routes';
 import { useAction } from '~/components/shell/use-action';
+import { useRunWhenFocused } from '~/components/shell/use-run-when-focused';
 import { EditButton, EditIconButton } from '~/components/subscription/edit-buttons';
 import { Button } from '~/components/ui/button';
 import { requestDeleteConfirmation } from '~/components/ui/confirm-dialog';
@@ -44,6 +45,7 @@ function DeleteEntryButton({ entry }: { entry: AppRecord<EntryType> }) {
   const { t, formatDate } = localizer;
   const { writer } = useAccount();
   const { runAction } = useAction();
+  const runWhenFocused = useRunWhenFocused();
   const label = t(`entries.${entry.type}.delete`);
 
   async function deleteEntry(): Promise<void> {
@@ -52,7 +54,7 @@ function DeleteEntryButton({ entry }: { entry: AppRecord<EntryType> }) {
     const message = t(hasPhotos ? 'entries.deleteWithPhotosMessage' : 'entries.deleteMessage', names);
     if (!(await requestDeleteConfirmation(t, { title: label, message }))) return;
     await writer.deleteRecord(entry);
-    navigateBack();
+    runWhenFocused(navigateBack);
     showToast(t('common.deleted'));
   }
 

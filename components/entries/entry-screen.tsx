@@ -6,7 +6,7 @@ import { NoteView } from '~/components/consultations/note-view';
 import type { EntryRouteProps } from '~/components/shell/route-params';
 import { PlaceholderScreen } from '~/components/shell/status-screens';
 import { useLocalizer } from '~/lib/localizer-context';
-import { useEntry } from '~/providers/queries';
+import { useEntry } from '~/providers/screen-queries';
 
 export function EntryScreen({ type, entryId = '' }: EntryRouteProps) {
   const { t } = useLocalizer();

@@ -8,9 +8,8 @@ import { PillSwitch } from '~/components/ui/pill-switch';
 import { ScrollScreen } from '~/components/ui/screen';
 import { PlusIcon } from '~/lib/icons';
 import { useLocalizer } from '~/lib/localizer-context';
-import { useDependencies } from '~/providers/dependencies';
-import { useAccountQuery } from '~/providers/queries';
-import { type ClientFile, readClientFile } from '~/services/queries/client-file';
+import { useClientFile } from '~/providers/screen-queries';
+import type { ClientFile } from '~/services/queries/client-file';
 
 import { FileHeader } from './file-header';
 import { FileTab } from './file-tab';
@@ -39,10 +38,7 @@ function FileTabs({ file }: { file: ClientFile }) {
 
 export function ClientFileScreen({ clientId }: { clientId: string }) {
   const { t } = useLocalizer();
-  const { clock } = useDependencies();
-  const query = useAccountQuery(['clientFile', clientId], ({ database }) =>
-    readClientFile(database, clientId, clock.now()),
-  );
+  const query = useClientFile(clientId);
   const file = query.data;
   if (file === null) return <NotFoundScreen kind="missingRecord" />;
 

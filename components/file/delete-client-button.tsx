@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 
 import { useAction } from '~/components/shell/use-action';
+import { useRunWhenFocused } from '~/components/shell/use-run-when-focused';
 import { Button } from '~/components/ui/button';
 import { requestDeleteConfirmation } from '~/components/ui/confirm-dialog';
 import { showToast } from '~/components/ui/toast';
@@ -15,6 +16,7 @@ export function DeleteClientButton({ client }: { client: AppRecord<'client'> }) 
   const { t } = useLocalizer();
   const { writer } = useAccount();
   const { runAction } = useAction();
+  const runWhenFocused = useRunWhenFocused();
   const name = getFullName(client.data);
 
   async function deleteClient(): Promise<void> {
@@ -24,7 +26,7 @@ export function DeleteClientButton({ client }: { client: AppRecord<'client'> }) 
     });
     if (!isConfirmed) return;
     await writer.deleteRecord(client);
-    router.dismissTo('/');
+    runWhenFocused(() => router.dismissTo('/'));
     showToast(t('file.deleted', { name }));
   }
 

@@ -1,13 +1,8 @@
 import { View } from 'react-native';
 
 import { SECTION_ICONS } from '~/components/records/section-icons';
-import {
-  getClientPath,
-  getEntryPath,
-  getFormPath,
-  getSectionPath,
-  navigateTo,
-} from '~/components/shell/routes';
+import { getClientPath, getFormPath, getSectionPath, navigateTo } from '~/components/shell/routes';
+import { useOpenRecord } from '~/components/shell/use-open-record';
 import { useHasPainted } from '~/components/ui/below-fold';
 import { Card } from '~/components/ui/card';
 import { FieldList } from '~/components/ui/field-list';
@@ -52,9 +47,10 @@ function DraftCard({ clientId, draft }: { clientId: string; draft: Draft }) {
 
 function LatestConsultationCard({ consultation }: { consultation: AppRecord<'consultation'> }) {
   const { t, formatRelativeDate } = useLocalizer();
+  const openRecord = useOpenRecord();
   const { at, treatment, reason, plan } = consultation.data;
   return (
-    <Card onPress={() => navigateTo(getEntryPath(consultation))} className="px-3.5">
+    <Card onPress={() => openRecord(consultation)} className="px-3.5">
       <Text variant="small">{t('file.lastSession', { date: formatRelativeDate(at) })}</Text>
       <Text variant="label" numberOfLines={2}>
         {treatment || reason || t('records.consultation')}

@@ -6,6 +6,7 @@ import { HabitsForm } from '~/components/medical/habits-form';
 import { MedicalHistoryForm } from '~/components/medical/medical-history-form';
 import { RoutineForm } from '~/components/routine/routine-form';
 import { useAction } from '~/components/shell/use-action';
+import { useRunWhenFocused } from '~/components/shell/use-run-when-focused';
 import { StepProgress } from '~/components/ui/progress-bar';
 import { navigateBack } from '~/components/ui/screen';
 import { useLocalizer } from '~/lib/localizer-context';
@@ -23,6 +24,7 @@ export function FirstVisitScreen({ clientId }: { clientId: string }) {
   const { t } = useLocalizer();
   const account = useAccount();
   const { runAction } = useAction();
+  const runWhenFocused = useRunWhenFocused();
   const [stepIndex, setStepIndex] = useState(0);
   // Going back to a saved step edits its record instead of adding another.
   const [savedIdsByStep, setSavedIdsByStep] = useState<Record<number, string>>({});
@@ -30,7 +32,10 @@ export function FirstVisitScreen({ clientId }: { clientId: string }) {
   const isLastStep = stepIndex === STEP_FORMS.length - 1;
 
   function finishStep(savedId?: string): void {
-    if (isLastStep) return void runAction(() => closeFirstVisit(account, clientId).then(navigateBack));
+    if (isLastStep)
+      return void runAction(() =>
+        closeFirstVisit(account, clientId).then(() => runWhenFocused(navigateBack)),
+      );
     if (savedId) setSavedIdsByStep({ ...savedIdsByStep, [stepIndex]: savedId });
     setStepIndex(stepIndex + 1);
   }

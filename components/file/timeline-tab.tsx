@@ -1,9 +1,10 @@
-import { Fragment, useState } from 'react';
+import { Fragment, memo, useState } from 'react';
 import { View } from 'react-native';
 
 import { EntryCard } from '~/components/entries/entry-card';
 import { SECTION_ICONS } from '~/components/records/section-icons';
 import { QueryPlaceholder } from '~/components/shell/status-screens';
+import { useHasPainted } from '~/components/ui/below-fold';
 import { Button } from '~/components/ui/button';
 import { Chip, ChipGroup } from '~/components/ui/chip';
 import { EmptyState } from '~/components/ui/empty-state';
@@ -19,12 +20,19 @@ import { useAccountQuery } from '~/providers/queries';
 import { listEntries } from '~/services/queries/client-file';
 
 const PAGE_SIZE = 15;
+const FIRST_FRAME_ROW_COUNT = 5;
 
 function getMonthKey(item: TimelineItem | undefined): string | undefined {
   return item?.day.slice(0, 'YYYY-MM'.length);
 }
 
-function TimelineRow({ item, courses }: { item: TimelineItem; courses: CourseProgress[] }) {
+const TimelineRow = memo(function TimelineRow({
+  item,
+  courses,
+}: {
+  item: TimelineItem;
+  courses: CourseProgress[];
+}) {
   const isCompact = useIsCompact();
   return (
     <View className="flex-row items-start gap-3">
@@ -43,19 +51,13 @@ function TimelineRow({ item, courses }: { item: TimelineItem; courses: CoursePro
       </View>
     </View>
   );
-}
+});
 
-export function TimelineTab({ clientId }: { clientId: string }) {
+function Timeline({ timeline, courses }: { timeline: TimelineItem[]; courses: CourseProgress[] }) {
   const { t, formatMonth } = useLocalizer();
+  const hasPainted = useHasPainted();
   const [selectedCourseId, setSelectedCourseId] = useState<string | null>(null);
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
-  const query = useAccountQuery(['timeline', clientId], async ({ database }) => {
-    const entries = await listEntries(database, clientId);
-    return { timeline: buildTimeline(entries), courses: listCourses(filterByType(entries, 'consultation')) };
-  });
-
-  if (!query.data) return <QueryPlaceholder query={query} />;
-  const { timeline, courses } = query.data;
   if (timeline.length === 0)
     return (
       <EmptyState icon={HistoryIcon} title={t('timeline.emptyTitle')} message={t('timeline.emptyMessage')} />
@@ -80,7 +82,7 @@ export function TimelineTab({ clientId }: { clientId: string }) {
           )}
         </ChipGroup>
       )}
-      {items.slice(0, visibleCount).map((item, index) => (
+      {items.slice(0, hasPainted ? visibleCount : FIRST_FRAME_ROW_COUNT).map((item, index) => (
         <Fragment key={item.entry.id}>
           {getMonthKey(item) !== getMonthKey(items[index - 1]) && (
             <Heading className="mt-1">{formatMonth(item.day)}</Heading>
@@ -97,4 +99,12 @@ export function TimelineTab({ clientId }: { clientId: string }) {
       )}
     </>
   );
+}
+
+export function TimelineTab({ clientId }: { clientId: string }) {
+  const query = useAccountQuery(['timeline', clientId], async ({ database }) => {
+    const entries = await listEntries(database, clientId);
+    return { timeline: buildTimeline(entries), courses: listCourses(filterByType(entries, 'consultation')) };
+  });
+  return query.data ? <Timeline {...query.data} /> : <QueryPlaceholder query={query} />;
 }

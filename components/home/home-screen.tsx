@@ -2,10 +2,11 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { AddClientButton } from '~/components/clients/client-list-screen';
-import { ClientResults } from '~/components/clients/client-results';
+import { useClientList } from '~/components/clients/use-client-list';
 import { Wordmark } from '~/components/shell/brand';
 import { navigateTo } from '~/components/shell/routes';
 import { IconButton } from '~/components/ui/button';
+import { List } from '~/components/ui/list';
 import { Screen } from '~/components/ui/screen';
 import { SearchInput } from '~/components/ui/search-input';
 import { Heading, Text } from '~/components/ui/text';
@@ -19,7 +20,7 @@ import { useCurrentTime } from '~/providers/current-time';
 import { useProfile } from '~/providers/queries';
 import { summarizeSync } from '~/services/sync/sync-status';
 
-import { HomeAgenda } from './home-agenda';
+import { useAgendaList } from './use-agenda-list';
 
 function getPartOfDay(hour: number) {
   if (hour < 12) return 'morning';
@@ -45,6 +46,8 @@ function Greeting() {
 function HomeContent() {
   const [query, setQuery] = useState('');
   const isSearching = query.trim() !== '';
+  const clientList = useClientList(query, { isEnabled: isSearching });
+  const agendaList = useAgendaList();
   return (
     <>
       <View className="gap-3 pb-1" style={CONTENT_COLUMN}>
@@ -52,7 +55,8 @@ function HomeContent() {
         {!isSearching && <Greeting />}
         <SearchInput value={query} onChange={setQuery} />
       </View>
-      {isSearching ? <ClientResults query={query} /> : <HomeAgenda />}
+      {/* Both are the same list instance, so the first keystroke does not mount and measure a new one. */}
+      {isSearching ? <List {...clientList} /> : <List {...agendaList} />}
     </>
   );
 }

@@ -1,12 +1,9 @@
 import { type ReactNode, useRef, useState } from 'react';
 import { type FieldValues, FormProvider, useForm } from 'react-hook-form';
-import { Keyboard, View } from 'react-native';
 
 import { FormScreen } from '~/components/form/form-screen';
 import { createResolver } from '~/components/form/resolver';
-import { useAction } from '~/components/shell/use-action';
-import { Button } from '~/components/ui/button';
-import { Notice } from '~/components/ui/notice';
+import { useRunWhenFocused } from '~/components/shell/use-run-when-focused';
 import { BackButton, navigateBack } from '~/components/ui/screen';
 import { showToast } from '~/components/ui/toast';
 import { useLocalizer } from '~/lib/localizer-context';
@@ -15,10 +12,12 @@ import type { RecordData, RecordType } from '~/models/records';
 import { getBlankData, hasContent } from '~/models/records/blank-data';
 import { validateRecordData, type ValidationIssue, type ValidationResult } from '~/models/records/validation';
 import { useAccount } from '~/providers/account';
+import { usePreloadRecordScreen } from '~/providers/screen-queries';
 
 import { DraftLine } from './draft-line';
 import { PendingWorkContext, useFormSubject } from './form-context';
 import { enqueueFormWork } from './form-work';
+import { SaveActions } from './save-actions';
 import { useDraft } from './use-draft';
 
 /** Lets a flow with several steps reuse a form. */
@@ -52,6 +51,8 @@ export function RecordEditor<Type extends RecordType>(props: RecordEditorProps<T
   const localizer = useLocalizer();
   const { t, today } = localizer;
   const { writer } = useAccount();
+  const preloadRecordScreen = usePreloadRecordScreen();
+  const runWhenFocused = useRunWhenFocused();
   const subject = useFormSubject();
   const { id, draftKey, record } = subject;
 
@@ -77,7 +78,6 @@ export function RecordEditor<Type extends RecordType>(props: RecordEditorProps<T
   // Fields subscribe to their own state. A stable context keeps one change from redrawing them all.
   const [formMethods] = useState(() => ({ ...form }));
   const draft = useDraft(form, subject, baseline);
-  const { runAction, errorMessage } = useAction({ hasInlineError: true });
   // The work can outlast the form, as when she goes back while a photo is being encoded.
   const runFieldWork = (task: () => Promise<void>) =>
     enqueueFormWork(() => task().then(draft.storeCurrentValues));
@@ -91,6 +91,7 @@ export function RecordEditor<Type extends RecordType>(props: RecordEditorProps<T
     const clientId = type === 'client' ? id : draftKey.clientId;
     // The write path applies only the fields in which `changes` differs from `original`.
     await writer.saveRecord<RecordType>({ type, id, clientId, changes, original, draftKey });
+    await preloadRecordScreen({ type, id });
     return typedValues === JSON.stringify(form.getValues()) || saveCurrentValues(changes);
   }
 
@@ -102,13 +103,12 @@ export function RecordEditor<Type extends RecordType>(props: RecordEditorProps<T
     isSaved.current = await draft.replaceDraftWith(() => saveCurrentValues(baseline));
     // Submitting an invalid form shows its errors.
     if (!isSaved.current) return form.handleSubmit(() => undefined)();
-    onSaved(id);
+    runWhenFocused(() => onSaved(id));
     showToast(t('common.saved'));
   }
 
-  function submitForm(): void {
-    Keyboard.dismiss();
-    if (!isSaved.current) void runAction(() => enqueueFormWork(saveAndClose));
+  async function submitForm(): Promise<void> {
+    if (!isSaved.current) await enqueueFormWork(saveAndClose);
   }
 
   function discardDraft(): void {
@@ -120,11 +120,7 @@ export function RecordEditor<Type extends RecordType>(props: RecordEditorProps<T
   const footer = (
     <>
       {props.footerNotice}
-      {errorMessage !== null && <Notice tone="alert" title={t('form.saveFailed')} message={errorMessage} />}
-      <View className="flex-row gap-2">
-        {props.onSkip && <Button variant="secondary" label={t('firstVisit.skip')} onPress={props.onSkip} />}
-        <Button label={props.submitLabel ?? t('common.save')} onPress={submitForm} className="flex-1" />
-      </View>
+      <SaveActions submitLabel={props.submitLabel} onSave={submitForm} onSkip={props.onSkip} />
     </>
   );
 

@@ -9,7 +9,7 @@ const DRAW_DISTANCE = 120;
 
 const getItemId = (item: { id: string }) => item.id;
 
-interface ListProps<Item> {
+export interface ListProps<Item> {
   items: Item[];
   /** `previousItem` lets a row start a section. */
   renderItem: (item: Item, previousItem: Item | undefined) => ReactElement;

@@ -18,7 +18,8 @@ function extractClause(text: string, index: number): string {
 }
 
 function matchesWord(word: string | undefined, pattern: string): boolean {
-  if (word === undefined) return false;
+  // Comparing the first letter rejects most patterns without building a string.
+  if (word === undefined || word[0] !== pattern[0]) return false;
   if (pattern.endsWith('*')) return word.startsWith(pattern.slice(0, -1));
   return word === pattern || word === `${pattern}s` || word === `${pattern}es`;
 }

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { fillField, pressButton, pressControl, renderApp, renderClientFile } from '~/test/support/render-app';
 
@@ -42,4 +42,18 @@ test('a crash shows a screen that leads back to Home', async () => {
 test('a build without an https server address says so and does not start', async () => {
   await renderApp({ apiUrl: null });
   expect(await screen.findByText('This copy of Lozana has no secure server')).toBeOnTheScreen();
+});
+
+test('a save that ends after she has gone back does not close the next screen', async () => {
+  let finishEncoding;
+  const imageEncoder = { encodeJpeg: () => new Promise((resolve) => (finishEncoding = resolve)) };
+  const { photoSources } = await renderClientFile({ imageEncoder });
+  photoSources.pickFromLibrary.mockResolvedValue(['file:///picked.heic']);
+  await pressButton(/Facial assessment/);
+  await pressButton('Library');
+  await pressButton('Save');
+  await pressButton('Back');
+  await act(async () => finishEncoding(new Uint8Array([1])));
+  await screen.findByText('Saved');
+  expect(screen.getByRole('heading', { name: 'Client file' })).toBeOnTheScreen();
 });

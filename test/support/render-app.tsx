@@ -99,8 +99,8 @@ export function fillField(label: string, text: string): Promise<void> {
   return fireWhenFound(() => void fireEvent.changeText(screen.getByLabelText(label), text));
 }
 
-export async function renderClientFile() {
-  const app = await renderApp();
+export async function renderClientFile(overrides: Partial<Dependencies> = {}) {
+  const app = await renderApp(overrides);
   await pressButton('Add client');
   await fillField('First name', 'Ana');
   await fillField('Last name', 'Ruiz');

@@ -1,10 +1,8 @@
 import { useCallback } from 'react';
-import { Keyboard } from 'react-native';
 
-import { getClientPath, navigateTo } from '~/components/shell/routes';
 import { QueryPlaceholder } from '~/components/shell/status-screens';
 import { EmptyState } from '~/components/ui/empty-state';
-import { List } from '~/components/ui/list';
+import type { ListProps } from '~/components/ui/list';
 import { Heading } from '~/components/ui/text';
 import { SearchIcon } from '~/lib/icons';
 import { useLocalizer } from '~/lib/localizer-context';
@@ -15,22 +13,20 @@ import type { ClientSummary } from '~/services/queries/clients';
 import { ClientRow } from './client-row';
 import { NoClients } from './no-clients';
 
-function openClientFile(clientId: string): void {
-  Keyboard.dismiss();
-  navigateTo(getClientPath(clientId));
+interface ClientListOptions {
+  /** Defaults to opening the client's file. */
+  onSelect?: (clientId: string) => void;
+  isEnabled?: boolean;
 }
 
-/** The clients that match `query`, by last name, each letter under its heading. */
-export function ClientResults({
-  query,
-  onSelect = openClientFile,
-}: {
-  query: string;
-  onSelect?: (clientId: string) => void;
-}) {
+/** Returns the props of a list of the clients that match `query`, by last name, each letter under its heading. */
+export function useClientList(
+  query: string,
+  { onSelect, isEnabled = true }: ClientListOptions,
+): ListProps<ClientSummary> {
   const { t } = useLocalizer();
   const trimmedQuery = query.trim();
-  const search = useClientSearch(trimmedQuery);
+  const search = useClientSearch(trimmedQuery, isEnabled);
 
   // Stable, so that a keystroke redraws the rows once, when its results arrive.
   const renderClient = useCallback(
@@ -59,13 +55,11 @@ export function ClientResults({
     );
   }
 
-  return (
-    <List
-      items={search.data ?? []}
-      scrollResetKey={trimmedQuery}
-      empty={renderEmptyState()}
-      renderItem={renderClient}
-      onEndReached={() => search.hasNextPage && void search.fetchNextPage({ cancelRefetch: false })}
-    />
-  );
+  return {
+    items: search.data ?? [],
+    scrollResetKey: trimmedQuery,
+    empty: renderEmptyState(),
+    renderItem: renderClient,
+    onEndReached: () => search.hasNextPage && void search.fetchNextPage({ cancelRefetch: false }),
+  };
 }

@@ -8,7 +8,7 @@ import { EditButton } from '~/components/subscription/edit-buttons';
 import { TrialNotice } from '~/components/subscription/trial-notice';
 import { FirstDownloadProgress } from '~/components/sync/first-download';
 import { EmptyState } from '~/components/ui/empty-state';
-import { List } from '~/components/ui/list';
+import type { ListProps } from '~/components/ui/list';
 import { Heading } from '~/components/ui/text';
 import { TileGrid } from '~/components/ui/tile';
 import { CalendarDaysIcon, CalendarPlusIcon, UsersIcon } from '~/lib/icons';
@@ -44,8 +44,8 @@ function HomeTiles({ clientCount, upcomingCount }: { clientCount: number; upcomi
   );
 }
 
-/** Earlier appointments that still need a status, then today and the next days. */
-export function HomeAgenda() {
+/** Returns the props of Home's list: earlier appointments that still need a status, then today and the next days. */
+export function useAgendaList(): ListProps<AgendaItem> {
   const { t, today, formatDayHeading } = useLocalizer();
   const query = useAccountQuery(['home', today], async ({ database }) => {
     const [clientCount, unsettled, upcoming] = await Promise.all([
@@ -80,29 +80,27 @@ export function HomeAgenda() {
     );
   }
 
-  return (
-    <List
-      items={overview?.items ?? []}
-      empty={renderEmptyState()}
-      header={
-        <View className="gap-3 pt-2">
-          <TrialNotice />
-          {overview && overview.clientCount > 0 && (
-            <>
-              <FirstDownloadProgress />
-              <HomeTiles {...overview} />
-            </>
-          )}
-        </View>
-      }
-      renderItem={(item, previous) => (
-        <>
-          {(!previous || getHeading(previous) !== getHeading(item)) && (
-            <Heading className="-mb-1 mt-4">{getHeading(item)}</Heading>
-          )}
-          <AppointmentCard item={item} showsDate={item.day < today} />
-        </>
-      )}
-    />
-  );
+  return {
+    items: overview?.items ?? [],
+    empty: renderEmptyState(),
+    header: (
+      <View className="gap-3 pt-2">
+        <TrialNotice />
+        {overview && overview.clientCount > 0 && (
+          <>
+            <FirstDownloadProgress />
+            <HomeTiles {...overview} />
+          </>
+        )}
+      </View>
+    ),
+    renderItem: (item, previous) => (
+      <>
+        {(!previous || getHeading(previous) !== getHeading(item)) && (
+          <Heading className="-mb-1 mt-4">{getHeading(item)}</Heading>
+        )}
+        <AppointmentCard item={item} showsDate={item.day < today} />
+      </>
+    ),
+  };
 }

@@ -1,0 +1,20 @@
+import { useCallback } from 'react';
+import { Keyboard } from 'react-native';
+
+import type { EntryType } from '~/models/records';
+import { usePreloadRecordScreen } from '~/providers/screen-queries';
+
+import { getClientPath, getEntryPath, navigateTo } from './routes';
+
+/** Returns a stable function that opens a client's file or an entry, with its data already read. */
+export function useOpenRecord() {
+  const preloadRecordScreen = usePreloadRecordScreen();
+  return useCallback(
+    (record: { type: 'client' | EntryType; id: string; clientId: string | null }) => {
+      const path = record.type === 'client' ? getClientPath(record.id) : getEntryPath(record);
+      Keyboard.dismiss();
+      void preloadRecordScreen(record).then(() => navigateTo(path));
+    },
+    [preloadRecordScreen],
+  );
+}
