@@ -1,5 +1,6 @@
 import type { DateString } from '~/models/dates';
 import type { RecordData } from '~/models/records';
+import { getChronologyKey } from '~/models/records/entry-date';
 import { foldText } from '~/models/text';
 
 type BodyAssessment = RecordData<'bodyAssessment'>;
@@ -51,10 +52,6 @@ export function findRepeatedLabels(labels: string[], standardLabels: string[]): 
       ? index
       : [],
   );
-}
-
-function getChronologyKey({ date, createdAt }: BodyAssessment): string {
-  return `${date} ${createdAt ?? ''}`;
 }
 
 /**

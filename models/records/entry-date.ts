@@ -20,3 +20,14 @@ export function getEntryDate(entry: AppRecord<EntryType>): DateString | Instant 
 export function getEntryDay(entry: AppRecord<EntryType>): DateString {
   return toDateString(toLocalDate(getEntryDate(entry)));
 }
+
+/** Returns a key that sorts, as text, entries without a time of day: by date and then by creation. */
+export function getChronologyKey({
+  date,
+  createdAt,
+}: {
+  date: DateString;
+  createdAt: Instant | null;
+}): string {
+  return `${date} ${createdAt ?? ''}`;
+}

@@ -3,7 +3,7 @@ import type { JsonObject } from '~/models/json';
 import { getMediaIds } from '~/models/media';
 import type { AppRecord, RecordData, RecordType } from '~/models/records';
 import { getBlankData } from '~/models/records/blank-data';
-import { getEntryDate } from '~/models/records/entry-date';
+import { getChronologyKey, getEntryDate } from '~/models/records/entry-date';
 import { foldText } from '~/models/text';
 
 import type { SqlValue } from './database';
@@ -36,7 +36,7 @@ export function parseRecordRow<Type extends RecordType>(row: RecordRow): AppReco
   } as AppRecord<Type>;
 }
 
-/** Instants are stored in UTC so that they compare as text. Entries of one day are ordered by creation. */
+/** Instants are stored in UTC so that they compare as text. */
 function buildSortKey(record: AppRecord): string | null {
   switch (record.type) {
     case 'client':
@@ -46,7 +46,7 @@ function buildSortKey(record: AppRecord): string | null {
     case 'facialAssessment':
     case 'bodyAssessment':
     case 'progressNote':
-      return `${record.data.date} ${record.data.createdAt ?? ''}`;
+      return getChronologyKey(record.data);
     case 'consultation':
     case 'appointment':
     case 'consentForm':
