@@ -1,7 +1,7 @@
 const { expo } = require('../app.json');
 
 /** The release configuration under its own identifier, with the browser as a platform and plain HTTP on the LAN. */
-const config = JSON.parse(JSON.stringify(expo).replaceAll('"./assets/', '"../assets/'));
+const config = JSON.parse(JSON.stringify(expo).replaceAll('"./', '"../'));
 
 module.exports = {
   ...config,

@@ -7,15 +7,17 @@ import { PROJECT_DIRECTORY, runExpo } from '~/test/support/expo-cli';
 const directory = mkdtempSync(join(tmpdir(), 'lozana-prebuild-'));
 let androidManifest: string;
 let infoPlist: string;
+let appDelegate: string;
 
 beforeAll(() => {
   // A copy, because prebuild also rewrites package.json.
-  for (const name of ['app.json', 'package.json', 'assets'])
+  for (const name of ['app.json', 'package.json', 'assets', 'plugins'])
     cpSync(join(PROJECT_DIRECTORY, name), join(directory, name), { recursive: true });
   symlinkSync(join(PROJECT_DIRECTORY, 'node_modules'), join(directory, 'node_modules'));
   runExpo(['prebuild', '--no-install'], { cwd: directory });
   androidManifest = readFileSync(join(directory, 'android/app/src/main/AndroidManifest.xml'), 'utf8');
   infoPlist = readFileSync(join(directory, 'ios/Lozana/Info.plist'), 'utf8');
+  appDelegate = readFileSync(join(directory, 'ios/Lozana/AppDelegate.swift'), 'utf8');
 }, 300_000);
 
 afterAll(() => rmSync(directory, { recursive: true }));
@@ -34,6 +36,12 @@ test('Android declares only the permissions in use', () => {
 
 test('Android backup is off', () => {
   expect(androidManifest).toContain('android:allowBackup="false"');
+});
+
+test('iOS excludes the Documents directory from backups before the app starts', () => {
+  expect(appDelegate).toMatch(
+    /didFinishLaunchingWithOptions.*\.documentDirectory.*isExcludedFromBackup = true.*setResourceValues.*startReactNative/s,
+  );
 });
 
 test('neither platform allows cleartext traffic', () => {
