@@ -1,9 +1,11 @@
 import { addMinutes } from 'date-fns/addMinutes';
 import { addWeeks } from 'date-fns/addWeeks';
+import { closestIndexTo } from 'date-fns/closestIndexTo';
+import { isSameDay } from 'date-fns/isSameDay';
 import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
 
 import { type DateString, type Instant, moveToDay, toDateString, toLocalDate } from '~/models/dates';
-import type { RecordData } from '~/models/records';
+import type { AppRecord, RecordData } from '~/models/records';
 
 type Appointment = RecordData<'appointment'>;
 export type TimeSlot = Pick<Appointment, 'startAt' | 'durationMin'>;
@@ -34,4 +36,20 @@ export function getFollowUpStart(consultationAt: Instant, weekCount: number): In
 export function suggestStart(now: Date, day: DateString = toDateString(now)): Instant {
   const nextHalfHour = roundToNearestMinutes(now, { nearestTo: 30, roundingMethod: 'ceil' });
   return (day === toDateString(now) ? nextHalfHour : moveToDay(nextHalfHour, toLocalDate(day))).toISOString();
+}
+
+/** Returns the appointment that starts nearest to a consultation on its local day, ignoring cancelled ones. */
+export function findConsultationAppointment(
+  appointments: AppRecord<'appointment'>[],
+  consultationAt: Instant,
+): AppRecord<'appointment'> | undefined {
+  const candidates = appointments.filter(
+    ({ data }) => data.status !== 'cancelled' && isSameDay(data.startAt, consultationAt),
+  );
+  return candidates[
+    closestIndexTo(
+      consultationAt,
+      candidates.map(({ data }) => data.startAt),
+    ) ?? 0
+  ];
 }

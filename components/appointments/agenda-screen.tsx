@@ -6,7 +6,6 @@ import { navigateTo } from '~/components/shell/routes';
 import { QueryPlaceholder } from '~/components/shell/status-screens';
 import { EditButton } from '~/components/subscription/edit-buttons';
 import { Button, IconButton } from '~/components/ui/button';
-import { Calendar } from '~/components/ui/calendar';
 import { EmptyState } from '~/components/ui/empty-state';
 import { ScrollScreen } from '~/components/ui/screen';
 import { Heading } from '~/components/ui/text';
@@ -16,6 +15,7 @@ import { addCalendarDays, type DateString, toDateString, toLocalDate } from '~/m
 import { useAccountQuery } from '~/providers/queries';
 import { listAppointments } from '~/services/queries/appointments';
 
+import { AgendaCalendar } from './agenda-calendar';
 import { AppointmentCard } from './appointment-card';
 import { WeekStrip } from './week-strip';
 
@@ -66,7 +66,11 @@ export function AgendaScreen() {
 
   const header = (
     <View className="gap-2">
-      {isCalendarOpen ? <Calendar value={toLocalDate(day)} onChange={selectFromCalendar} /> : weekPicker}
+      {isCalendarOpen ? (
+        <AgendaCalendar value={toLocalDate(day)} onChange={selectFromCalendar} />
+      ) : (
+        weekPicker
+      )}
       <View className="-mb-2 min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-3">
         <Heading>{formatLongDate(day)}</Heading>
         {day !== today && (

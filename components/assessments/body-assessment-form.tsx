@@ -22,6 +22,7 @@ import { bodyAssessmentSchema, CELLULITE_GRADES, FLACCIDITY_LEVELS } from '~/mod
 import type { ValidationIssue } from '~/models/records/validation';
 import { formatOption, listChoices } from '~/services/describe/options';
 
+import { LastHeightChip } from './last-height-chip';
 import { OtherMeasuresField } from './other-measures-field';
 
 function BmiPreview() {
@@ -90,6 +91,7 @@ function BodyAssessmentFields({ clientId }: { clientId: string }) {
         <NumberField {...bindField('weightKg')} unit={units.weightKg} />
         <NumberField {...bindField('heightCm')} unit={units.heightCm} />
       </FieldRow>
+      <LastHeightChip clientId={clientId} />
       <FieldRow>
         <NumberField {...bindField('waistCm')} unit={units.waistCm} />
         <NumberField {...bindField('hipCm')} unit={units.hipCm} />

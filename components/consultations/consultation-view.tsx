@@ -12,6 +12,7 @@ import { describeRecord } from '~/services/describe/fields';
 import { describeCourseSession } from '~/services/describe/summaries';
 
 import { FollowUpOffer } from './follow-up-offer';
+import { MarkDoneOffer } from './mark-done-offer';
 
 export function ConsultationView({ entry, client }: EntryViewProps<'consultation'>) {
   const localizer = useLocalizer();
@@ -25,6 +26,7 @@ export function ConsultationView({ entry, client }: EntryViewProps<'consultation
       subtitle={describeCourseSession(listCourses(consultations), entry.id, localizer)}
     >
       <FollowUpOffer clientId={client.id} consultationAt={entry.data.at} />
+      <MarkDoneOffer clientId={client.id} consultationAt={entry.data.at} />
       <FieldList fields={describeRecord(entry, localizer, ['at', 'course'])} />
       {notes
         .filter((note) => note.data.consultationId === entry.id)

@@ -20,17 +20,21 @@ interface CalendarProps {
   value: Date;
   maxDate?: Date;
   onChange: (day: Date) => void;
+  onMonthChange?: (month: Date) => void;
+  /** A day for which this returns text gets a dot, and screen readers announce the text. */
+  getMarkLabel?: (day: Date) => string | undefined;
 }
 
-function DayCell({ day, value, maxDate, onChange }: CalendarProps & { day: Date }) {
+function DayCell({ day, value, maxDate, onChange, getMarkLabel }: CalendarProps & { day: Date }) {
   const { today, formatLongDate } = useLocalizer();
   const isSelected = isSameDay(day, value);
   const isDisabled = maxDate !== undefined && day > maxDate;
+  const markLabel = getMarkLabel?.(day);
   return (
     <Pressable
       role="radio"
       aria-checked={isSelected}
-      aria-label={formatLongDate(day)}
+      aria-label={[formatLongDate(day), markLabel].filter(Boolean).join(': ')}
       disabled={isDisabled}
       onPress={() => onChange(day)}
       className={clsx(
@@ -40,6 +44,14 @@ function DayCell({ day, value, maxDate, onChange }: CalendarProps & { day: Date 
       )}
     >
       <Text color={isSelected ? 'background' : 'foreground'}>{day.getDate()}</Text>
+      {markLabel !== undefined && (
+        <View
+          className={clsx(
+            'absolute bottom-1 h-1.5 w-1.5 rounded-full',
+            isSelected ? 'bg-background' : 'bg-primary',
+          )}
+        />
+      )}
     </Pressable>
   );
 }
@@ -53,13 +65,18 @@ export function Calendar(props: CalendarProps) {
     setDate(month, index - leadingDayCount + 1),
   );
 
+  function showMonth(shownMonth: Date): void {
+    setMonth(shownMonth);
+    props.onMonthChange?.(shownMonth);
+  }
+
   return (
     <Card className="px-1 py-1">
       <View className="flex-row items-center">
         <IconButton
           icon={ChevronLeftIcon}
           label={t('form.previousMonth')}
-          onPress={() => setMonth(addMonths(month, -1))}
+          onPress={() => showMonth(addMonths(month, -1))}
           className="bg-transparent"
         />
         <Text variant="label" color="primary" aria-live="polite" className="flex-1 text-center">
@@ -69,7 +86,7 @@ export function Calendar(props: CalendarProps) {
           icon={ChevronRightIcon}
           label={t('form.nextMonth')}
           disabled={props.maxDate && nextMonth > props.maxDate}
-          onPress={() => setMonth(nextMonth)}
+          onPress={() => showMonth(nextMonth)}
           className="bg-transparent"
         />
       </View>

@@ -68,6 +68,26 @@ test('a done appointment leads to its consultation and a follow-up', async ({
   await expect.poll(findFollowUp).toMatchObject({ data: { type: 'follow_up' } });
 });
 
+test('a consultation recorded from the file offers to mark its appointment done', async ({
+  sampleApp: app,
+}) => {
+  await app.openClient('Lucía Ortega');
+  await app.pressButton('New consultation');
+  await app.saveForm({ 'Treatment performed': 'Radiofrequency' });
+  await app.pressButton('Mark as done');
+  await expect(app.getControl('button', 'Mark as done')).toBeHidden();
+  await app.openHome();
+  await expect(app.getControl('button', /Lucía Ortega.*Done/)).toBeVisible();
+});
+
+test('the month calendar marks the days with appointments', async ({ sampleApp: app }) => {
+  await app.pressCard('Appointments');
+  const selectedDay = app.page.getByRole('radio', { checked: true });
+  await app.pressButton('Go to a day');
+  await app.getControl('button', 'Next month').waitFor();
+  await expect(selectedDay).toHaveAccessibleName(/: [1-9] appointments$/);
+});
+
 test('past midnight, Home moves on and keeps unsettled appointments in sight', async ({
   app,
   server,

@@ -14,6 +14,17 @@ test('acceptance 4: the progress view shows the waist change and the BMI', async
   await expect(app.getText('BMI').locator('..')).toHaveText('BMI25.7');
 });
 
+test('the last height is one tap away, and gives the new entry its BMI', async ({ newApp: app }) => {
+  await app.addClient();
+  await app.pressCard('Body assessment');
+  await app.saveForm({ Height: '160', Waist: '80' });
+  await app.pressCard('Waist 80 cm');
+  await app.pressButton('New body assessment');
+  await app.fillFields({ Weight: '80' });
+  await app.pressButton('Same height: 160 cm');
+  await expect(app.getText(/^BMI$/).locator('..')).toHaveText('BMI31.3');
+});
+
 test('a first visit fills in the file, and a restart without the server finds it all', async ({
   newApp: app,
 }) => {

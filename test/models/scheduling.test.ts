@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { areSlotsOverlapping, needsStatus } from '~/models/scheduling';
+import { areSlotsOverlapping, findConsultationAppointment, needsStatus } from '~/models/scheduling';
 import { checkProperty } from '~/test/support/property';
 import { spawnEntryPoint } from '~/test/support/server-process';
 import { buildInstant } from '~/test/support/wire-records';
@@ -66,4 +66,25 @@ test.each([
   ],
 ])('in %s, %s is %s', async (timeZone, expression, expectedOutput) => {
   expect(await evaluateInTimeZone(timeZone, expression)).toBe(expectedOutput);
+});
+
+describe('the appointment of a consultation', () => {
+  const buildLocalInstant = (day: number, hour: number) => new Date(2027, 0, day, hour).toISOString();
+  const buildAppointment = (day: number, hour: number, status = 'scheduled') => ({
+    data: { startAt: buildLocalInstant(day, hour), status },
+  });
+
+  test('is the nearest one, even if it is already done', () => {
+    const appointments = [buildAppointment(7, 17), buildAppointment(7, 10, 'done')];
+    expect(findConsultationAppointment(appointments, buildLocalInstant(7, 11))).toBe(appointments[1]);
+  });
+
+  test('is never on another day', () => {
+    expect(findConsultationAppointment([buildAppointment(8, 0)], buildLocalInstant(7, 23))).toBeUndefined();
+  });
+
+  test('is never a cancelled one', () => {
+    const appointments = [buildAppointment(7, 11, 'cancelled')];
+    expect(findConsultationAppointment(appointments, buildLocalInstant(7, 11))).toBeUndefined();
+  });
 });

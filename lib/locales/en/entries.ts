@@ -43,6 +43,7 @@ export const entriesMessages = {
     nothingMarked: 'Nothing marked',
   },
   body: {
+    sameHeight: 'Same height: {{height}}',
     addMeasurement: 'Add a measurement',
     ownMeasurement: 'Your own',
     measurement: 'Measurement',
@@ -113,6 +114,7 @@ export const entriesMessages = {
     courseSession: '{{name}}, session {{number}} of {{total}}',
     coursePlan_one: '{{name}}, {{count}} session',
     coursePlan_other: '{{name}}, {{count}} sessions',
+    openAppointment: 'The {{time}} appointment is still scheduled',
     followUpTitle: 'Book a follow-up',
     followUpWeeks: '{{weeks}} weeks',
     alreadyBooked: 'Already booked: {{time}}',

@@ -42,6 +42,7 @@ export const entriesMessages = {
     nothingMarked: 'Nada marcado',
   },
   body: {
+    sameHeight: 'Misma estatura: {{height}}',
     addMeasurement: 'Añadir una medida',
     ownMeasurement: 'Otra medida',
     measurement: 'Medida',
@@ -112,6 +113,7 @@ export const entriesMessages = {
     courseSession: '{{name}}, sesión {{number}} de {{total}}',
     coursePlan_one: '{{name}}, {{count}} sesión',
     coursePlan_other: '{{name}}, {{count}} sesiones',
+    openAppointment: 'La cita ({{time}}) sigue programada',
     followUpTitle: 'Reservar un seguimiento',
     followUpWeeks: '{{weeks}} semanas',
     alreadyBooked: 'Ya tiene cita: {{time}}',

@@ -23,6 +23,10 @@ async function tourEverything(app: AppDriver, visitScreen: ScreenVisitor): Promi
   await tourForms(app, visitScreen);
   await app.pressCard(`^${app.messages.sections.consentForm}`);
   await tourConsent(app, visitScreen);
+  await app.openClient('Lucía Ortega');
+  await app.pressButton(app.messages.entries.consultation.add);
+  await app.saveForm({ [app.messages.fields.consultation.treatment]: 'LED' });
+  await visitScreen('consultation-saved');
 }
 
 /** Defines one test per state and layout. Each calls `inspectScreen` on every screen that it reaches. */
