@@ -41,7 +41,7 @@ function definePhoneProject(platform) {
 module.exports = {
   testTimeout: 60_000,
   projects: [
-    defineNodeProject('unit', ['models', 'lib', 'services']),
+    defineNodeProject('unit', ['models', 'lib', 'services', 'providers']),
     {
       ...defineNodeProject('server', ['server', 'integration', 'dev']),
       globalSetup: '<rootDir>/test/support/require-postgres.ts',

@@ -9,6 +9,7 @@ import type { EntitlementStatus } from '~/services/account/entitlement-monitor';
 import type { SyncStatus } from '~/services/sync/sync-status';
 
 import { useCurrentTime } from './current-time';
+import { refreshQueries } from './refresh-queries';
 import { useSessionState } from './session';
 
 export const RECORDS_QUERY_KEY = 'records';
@@ -27,28 +28,13 @@ function createQueryClient(): QueryClient {
   });
 }
 
-async function refreshRecordQueries(queryClient: QueryClient): Promise<void> {
-  const filter = { queryKey: [RECORDS_QUERY_KEY] };
-  // Invalidation alone does not restart a first fetch, which may already have read the old rows.
-  await queryClient.cancelQueries(filter);
-  await queryClient.invalidateQueries({ ...filter, refetchType: 'none' });
-  // Lets the navigation that follows a save unmount the form's queries and mount the next screen's.
-  await new Promise((resolve) => setTimeout(resolve));
-  // Newest first, so that the visible screen reads and draws before the ones under it.
-  for (const { queryKey } of queryClient.getQueryCache().findAll(filter).reverse())
-    await queryClient.refetchQueries(
-      { queryKey, exact: true, stale: true, type: 'active' },
-      { cancelRefetch: false },
-    );
-}
-
 function OpenAccountProvider({ account, children }: { account: Account; children: ReactNode }) {
   const [queryClient] = useState(createQueryClient);
   const now = useCurrentTime();
   const mountTime = useRef(now);
 
   useEffect(
-    () => account.changes.subscribe(() => void refreshRecordQueries(queryClient)),
+    () => account.changes.subscribe(() => void refreshQueries(queryClient, [RECORDS_QUERY_KEY])),
     [account, queryClient],
   );
   useEffect(
@@ -60,7 +46,7 @@ function OpenAccountProvider({ account, children }: { account: Account; children
   );
   // The last visit and the next appointment depend on the time.
   useEffect(() => {
-    if (now !== mountTime.current) void refreshRecordQueries(queryClient);
+    if (now !== mountTime.current) void refreshQueries(queryClient, [RECORDS_QUERY_KEY]);
   }, [now, queryClient]);
 
   return (

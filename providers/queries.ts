@@ -57,14 +57,16 @@ function flattenPages({ pages }: { pages: ClientSummary[][] }): ClientSummary[] 
   return pages.flat();
 }
 
-export function useClientSearch(query: string, isEnabled: boolean) {
+/** A null `query` has no results, so that the next search does not start by showing the previous one's. */
+export function useClientSearch(query: string | null) {
   const { database } = useAccount();
   const { clock } = useDependencies();
   return useInfiniteQuery({
     queryKey: [RECORDS_QUERY_KEY, 'clientSearch', query],
     queryFn: ({ pageParam }) =>
-      searchClients(database, { query, offset: pageParam, limit: CLIENT_PAGE_SIZE, now: clock.now() }),
-    enabled: isEnabled,
+      query === null
+        ? []
+        : searchClients(database, { query, offset: pageParam, limit: CLIENT_PAGE_SIZE, now: clock.now() }),
     initialPageParam: 0,
     getNextPageParam: (lastPage, pages) =>
       lastPage.length === CLIENT_PAGE_SIZE ? pages.length * CLIENT_PAGE_SIZE : null,

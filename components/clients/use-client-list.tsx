@@ -26,7 +26,7 @@ export function useClientList(
 ): ListProps<ClientSummary> {
   const { t } = useLocalizer();
   const trimmedQuery = query.trim();
-  const search = useClientSearch(trimmedQuery, isEnabled);
+  const search = useClientSearch(isEnabled ? trimmedQuery : null);
 
   // Stable, so that a keystroke redraws the rows once, when its results arrive.
   const renderClient = useCallback(
