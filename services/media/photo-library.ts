@@ -53,6 +53,8 @@ export function createPhotoLibrary({
     const photoUri = await media.getMediaUri(id);
     if (!photoUri) return null;
     await media.directory.writeFile(fileName, await imageEncoder.encodeJpeg(photoUri, THUMBNAIL_ENCODING));
+    // The photo may have been deleted during the encoding.
+    if (!(await media.getMediaUri(id))) await media.directory.deleteFile(fileName);
     return media.directory.getFileUri(fileName);
   }
 
