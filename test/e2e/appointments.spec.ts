@@ -41,7 +41,9 @@ test('adding a client while booking continues to her appointment', async ({ samp
   await app.pressCard('Appointments');
   await app.pressButton('Next week');
   await app.pressButton('New appointment');
-  await app.addClient('Rosa', 'Vega');
+  await app.pressButton('Add client');
+  await app.fillFields({ 'First name': 'Rosa', 'Last name': 'Vega' });
+  await app.pressButton('Save');
   await expect(app.getControl('button', /^Day:/)).toBeVisible();
   await app.saveForm();
   await expect(app.getControl('heading', 'Agenda')).toBeVisible();

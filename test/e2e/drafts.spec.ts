@@ -7,7 +7,10 @@ test('a draft with a photo survives a reload', async ({ app }) => {
   await app.pressCard('Facial assessment');
   await app.pickPhotos([await createImage('jpeg')]);
   await app.fillFields({ Notes: 'Half a sentence about' });
-  await app.pressControl('radio', 'Dry');
+  // Reopening the form reads the draft, which shows that the write has been committed.
+  await app.pressButton('Back');
+  await app.pressCard('Resume draft');
+  await expect(app.getControl('textbox', 'Notes')).toHaveValue('Half a sentence about');
   await app.page.reload();
   await expect(app.getText('This is your unsaved draft')).toBeVisible();
   await expect(app.getControl('textbox', 'Notes')).toHaveValue('Half a sentence about');

@@ -26,8 +26,10 @@ function findClippedText() {
 
 defineTourScenarios(async (page, _scenarioName, screenName) => {
   await page.evaluate(`window.axe || (() => {${axeSource}})(); undefined`);
-  expect
-    .soft(await page.evaluate(findAccessibilityFaults), `accessibility faults on ${screenName}`)
+  // Polled, because a toast or modal that is still fading in has low contrast.
+  const softExpect = expect.configure({ soft: true });
+  await softExpect
+    .poll(() => page.evaluate(findAccessibilityFaults), `accessibility faults on ${screenName}`)
     .toEqual([]);
-  expect.soft(await page.evaluate(findClippedText), `clipped text on ${screenName}`).toEqual([]);
+  await softExpect.poll(() => page.evaluate(findClippedText), `clipped text on ${screenName}`).toEqual([]);
 });

@@ -36,7 +36,7 @@ const SECTIONS: Record<SectionType, [data: object, expectedTexts: string[]]> = {
       surgeries: 'surgeries-value',
       pregnancy: 'breastfeeding',
       notes: 'medicalnotes-value',
-      reviewedAt: '2026-11-02T12:00:00Z',
+      reviewedAt: new Date(2026, 10, 2, 12).toISOString(),
       conflicts: [{ field: 'surgeries', value: 'conflict-value', updatedAt: AT }],
     },
     ['Medical alert', 'Cold sores', 'Breastfeeding', '2 Nov 2026'],

@@ -199,9 +199,12 @@ test('an edit to an entry that another device deleted resumes as a new entry', a
     text: 'First',
   });
   await syncInOrder(phone, tablet);
+  phone.intercept = dropRequest;
   await tablet.getAccount().writer.deleteRecord(note);
+  await syncInOrder(tablet);
   await phone.editRecord(note, { text: 'Written offline' });
-  await syncInOrder(tablet, phone);
+  phone.intercept = forwardRequest;
+  await syncInOrder(phone);
 
   const { database } = phone.getAccount();
   const [draft] = await listClientDrafts(database, note.clientId);

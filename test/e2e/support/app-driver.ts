@@ -148,7 +148,13 @@ export function createAppDriver(page: Page, language: Language = 'en') {
       page.evaluate(async () => {
         const entries = await Array.fromAsync((await navigator.storage.getDirectory()).values());
         const directories = entries.filter((entry) => entry.name.startsWith('media-'));
-        return (await Promise.all(directories.map((directory) => Array.fromAsync(directory.keys())))).flat();
+        const listFiles = (directory) =>
+          Array.fromAsync(directory.keys()).catch((error) => {
+            // Deleting the account can remove the directory between the two listings.
+            if (error.name === 'NotFoundError') return [];
+            throw error;
+          });
+        return (await Promise.all(directories.map(listFiles))).flat();
       }),
   };
 }

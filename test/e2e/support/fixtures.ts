@@ -1,4 +1,7 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import { expect, test as base } from '@playwright/test';
+import { startOfTomorrow } from 'date-fns/startOfTomorrow';
 
 import { seedSampleAccount } from '~/dev/sample-data/seed';
 import { createUniqueEmail, signUpUser, TEST_PASSWORD } from '~/test/support/api-client';
@@ -8,7 +11,11 @@ import { type AppServer, startAppServer } from './app-server';
 
 export { expect };
 
+const MIDNIGHT_MARGIN_MS = 300_000;
+
 interface Fixtures {
+  /** Delays a test that could span midnight, because the sample data, the app and the test each read today's date. */
+  stableDate: void;
   /** An address that has no account yet, unless the test also uses `newApp` or `sampleApp`. */
   email: string;
   /** Signed out. A console error, or a request to another host, fails the test. */
@@ -29,6 +36,14 @@ export const test = base.extend<Fixtures, { server: AppServer }>({
       await server.stop();
     },
     { scope: 'worker' },
+  ],
+  stableDate: [
+    async ({ server: _server }, provide) => {
+      const remainingMs = startOfTomorrow().getTime() - Date.now();
+      if (remainingMs < MIDNIGHT_MARGIN_MS) await sleep(remainingMs + 1000);
+      await provide();
+    },
+    { auto: true, timeout: 2 * MIDNIGHT_MARGIN_MS },
   ],
   baseURL: ({ server }, provide) => provide(server.url),
   email: ({ server: _server }, provide) => provide(createUniqueEmail()),
