@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useCallback, useEffect, useRef } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { CONTENT_COLUMN } from '~/lib/theme';
 
@@ -54,7 +54,8 @@ export function List<Item extends { id: string }>({
       }
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      // Unlike keyboardDismissMode, this never reacts to scrollToTop.
+      onScrollBeginDrag={() => Keyboard.dismiss()}
       onEndReached={onEndReached}
       onEndReachedThreshold={2}
     />

@@ -73,3 +73,9 @@ test('a second tab says that the app is open elsewhere', async ({ newApp: app })
   await secondTab.goto('/');
   await expect(secondTab.getByText('open in another tab')).toBeVisible();
 });
+
+test('typing a search after scrolling keeps the focus', async ({ sampleApp: app }) => {
+  await app.getControl('button', /Sofía Muñoz/).scrollIntoViewIfNeeded();
+  await app.page.getByRole('searchbox').pressSequentially('ruiz', { delay: 150 });
+  await expect(app.page.getByRole('searchbox')).toHaveValue('ruiz');
+});
