@@ -68,7 +68,8 @@ export async function runSync(context: SyncContext, control: RunControl): Promis
     await downloadFiles(context, control);
   } finally {
     // The next launch would have to replay a long log, and the log can still hold purged content.
-    await database.query('PRAGMA wal_checkpoint(TRUNCATE)');
+    // `execute` runs alone, which a checkpoint needs: it fails while a read is open.
+    await database.execute('PRAGMA wal_checkpoint(TRUNCATE)');
     status.setState(await readPendingCounts(database));
   }
 }
