@@ -99,6 +99,17 @@ test('the library opens while the check for an interrupted pick is pending', asy
   expect(photoSources.pickFromLibrary).toHaveBeenCalledTimes(2);
 });
 
+test('typed text is stored as a draft while the form is still open', async () => {
+  const { account } = await renderClientFile();
+  await pressButton(/Progress notes/);
+  await fillField('Note', 'Half a');
+  await waitFor(async () =>
+    expect(await account.database.query("SELECT changes ->> 'text' AS text FROM drafts")).toEqual([
+      { text: 'Half a' },
+    ]),
+  );
+});
+
 test('a build without a store adapter says that purchases are unavailable', async () => {
   await renderApp();
   await pressButton('Settings');

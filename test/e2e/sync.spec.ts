@@ -68,18 +68,15 @@ test('an allergy that loses a conflict stays in the alert until both are kept', 
     await device.openClient('Nora Keane').then(() => device.pressCard('Medical history'));
   await context.setOffline(true);
   await app.saveForm({ Allergies: 'nickel' });
+  // Makes the second save the newer one, whatever the error in each device's estimate of the server time.
+  await secondApp.page.clock.setSystemTime(Date.now() + 60_000);
   const push = secondApp.page.waitForResponse((response) => response.request().method() === 'POST');
   await secondApp.saveForm({ Allergies: 'lanolin' });
   await push;
   await context.setOffline(false);
 
-  // The saves are closer together than the devices' clock error, so either can be the newer.
-  await expect(app.getControl('button', /Medical alert/)).toHaveText(
-    /^Allergies: (lanolin, nickel|nickel, lanolin)$/,
-  );
+  await expect(app.getControl('button', /Medical alert/)).toHaveText('Allergies: lanolin, nickel');
   await app.pressButton('Keep both');
   await expect(app.getText('another version exists')).toBeHidden();
-  await expect(app.getControl('button', /Medical alert/)).toHaveText(
-    /^Allergies: (lanolin\s+nickel|nickel\s+lanolin)$/,
-  );
+  await expect(app.getControl('button', /Medical alert/)).toHaveText('Allergies: lanolin nickel');
 });
