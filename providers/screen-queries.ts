@@ -1,5 +1,4 @@
 import { type FetchQueryOptions, type QueryClient, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useCallback } from 'react';
 
 import { type EntryType, isEntryType, isKeyedByClientId, type RecordKey } from '~/models/records';
 import type { Account } from '~/services/account/account';
@@ -49,11 +48,8 @@ export function usePreloadRecordScreen() {
   const queryClient = useQueryClient();
   const account = useAccount();
   const { clock } = useDependencies();
-  return useCallback(
-    async ({ type, id }: RecordKey): Promise<void> => {
-      if (isEntryType(type)) await preloadQuery(queryClient, buildEntryQuery(account, { type, id }));
-      if (isKeyedByClientId(type)) await preloadQuery(queryClient, buildClientFileQuery(account, clock, id));
-    },
-    [account, clock, queryClient],
-  );
+  return async function preloadRecordScreen({ type, id }: RecordKey): Promise<void> {
+    if (isEntryType(type)) await preloadQuery(queryClient, buildEntryQuery(account, { type, id }));
+    if (isKeyedByClientId(type)) await preloadQuery(queryClient, buildClientFileQuery(account, clock, id));
+  };
 }

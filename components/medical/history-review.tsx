@@ -18,6 +18,8 @@ import { useAccount } from '~/providers/account';
 import { useCurrentTime } from '~/providers/current-time';
 import { listRecordedFields } from '~/services/describe/fields';
 
+import { HistoryLine } from './history-line';
+
 type History = AppRecord<'medicalHistory'>;
 
 export function describeReview({ data }: History, { t, formatRelativeDate }: Localizer): string {
@@ -88,16 +90,9 @@ export function HistoryReviewPrompt({ clientId, history }: { clientId: string; h
       }
     >
       {history &&
-        listRecordedFields(history, localizer, ['surgeries', 'notes', 'reviewedAt']).map(
-          ({ label, value }) => (
-            <Text key={label} variant="small" color="caution" numberOfLines={4}>
-              <Text variant="smallLabel" color="caution">
-                {label}:
-              </Text>{' '}
-              {value}
-            </Text>
-          ),
-        )}
+        listRecordedFields(history, localizer, ['surgeries', 'notes', 'reviewedAt']).map((line) => (
+          <HistoryLine key={line.label} {...line} color="caution" numberOfLines={4} />
+        ))}
     </Notice>
   );
 }

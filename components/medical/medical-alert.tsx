@@ -2,12 +2,13 @@ import { Pressable, View } from 'react-native';
 
 import { getSectionPath, navigateTo } from '~/components/shell/routes';
 import { Icon } from '~/components/ui/icon';
-import { Text } from '~/components/ui/text';
 import { ChevronRightIcon, TriangleAlertIcon } from '~/lib/icons';
 import { useLocalizer } from '~/lib/localizer-context';
 import { listAlertItems } from '~/models/medical-alert';
 import type { AppRecord } from '~/models/records';
 import { describeAlertItem } from '~/services/describe/summaries';
+
+import { HistoryLine } from './history-line';
 
 export function MedicalMark() {
   const { t } = useLocalizer();
@@ -26,13 +27,8 @@ export function MedicalAlert({ history }: { history: AppRecord<'medicalHistory'>
     >
       <MedicalMark />
       <View className="flex-1">
-        {lines.map(({ label, value }) => (
-          <Text key={label} variant="small" color="alert" numberOfLines={5}>
-            <Text variant="smallLabel" color="alert">
-              {label}:
-            </Text>{' '}
-            {value}
-          </Text>
+        {lines.map((line) => (
+          <HistoryLine key={line.label} {...line} color="alert" numberOfLines={5} />
         ))}
       </View>
       <Icon icon={ChevronRightIcon} color="alert" />

@@ -1,6 +1,5 @@
 import { createLocalizer, type Localizer } from '~/lib/localizer';
-import type { Language } from '~/models/auth';
 
-export function createTestLocalizer(language: Language = 'en', regionCode = 'GB'): Localizer {
-  return createLocalizer(language, { regionCode, uses24HourClock: null, firstWeekday: 1 }, '2027-01-07');
+export function createTestLocalizer(): Localizer {
+  return createLocalizer('en', { regionCode: 'GB', uses24HourClock: null, firstWeekday: 1 }, '2027-01-07');
 }
